@@ -1,0 +1,3 @@
+export * from './diaryEntry.ts';
+export * from './favoriteFood.ts';
+export * from './meal.ts';

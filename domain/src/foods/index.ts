@@ -1,0 +1,2 @@
+export * from './food.ts';
+export * from './foodPictures.data.ts';

@@ -1,0 +1,2 @@
+export * from './healthSync.ts';
+export * from './listCountedWorkouts.ts';

@@ -1,0 +1,5 @@
+export * from './calculateTargets.ts';
+export * from './dailyTarget.ts';
+export * from './nutrients.ts';
+export * from './summarizeDay.ts';
+export * from './targets.ts';

@@ -1,0 +1,3 @@
+export * from './protocol.ts';
+export * from './recordTypes.ts';
+export * from './validateChange.ts';

@@ -1,0 +1,2 @@
+export * from './customExercise.ts';
+export * from './workout.ts';

@@ -1,0 +1,3 @@
+export * from './parseDecimal.ts';
+export * from './roundTo.ts';
+export * from './units.ts';

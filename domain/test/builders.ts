@@ -1,0 +1,106 @@
+import {
+  diaryEntrySchema,
+  foodSchema,
+  profileSchema,
+  targetsSchema,
+  waterLogSchema,
+  weightEntrySchema,
+  workoutSchema,
+} from '../src/index.ts';
+
+/** A Friday. */
+export const TEST_DATE = '2027-01-08';
+/** 16:20 in the test profile's time zone. */
+export const TEST_INSTANT = '2027-01-08T15:20:00.000Z';
+
+export function buildProfile(overrides = {}) {
+  return profileSchema.parse({
+    sex: 'male',
+    birthDate: '1996-06-15',
+    heightCm: 180,
+    goal: 'keep',
+    weeklyRateKg: 0,
+    activityLevel: 'sedentary',
+    timeZone: 'Europe/Berlin',
+    displayName: 'Alex',
+    consent: { version: 1, at: TEST_INSTANT },
+    ...overrides,
+  });
+}
+
+export function buildTargets(overrides = {}) {
+  return targetsSchema.parse({
+    kcal: 2136,
+    proteinG: 144,
+    carbsG: 257,
+    fatG: 59,
+    waterMl: 2000,
+    adjustForActivity: true,
+    ...overrides,
+  });
+}
+
+export function buildFood(overrides = {}) {
+  return foodSchema.parse({
+    id: 'f1',
+    source: 'eu_official',
+    sourceRef: '1',
+    publisher: 'ciqual',
+    name: 'Oats',
+    kcalPer100: 372,
+    proteinPer100: 13.5,
+    carbsPer100: 58.7,
+    fatPer100: 7,
+    servingG: 40,
+    ...overrides,
+  });
+}
+
+export function buildDiaryEntry(overrides = {}) {
+  return diaryEntrySchema.parse({
+    date: TEST_DATE,
+    meal: 'breakfast',
+    foodId: 'f1',
+    name: 'Oats',
+    grams: 100,
+    kcal: 372,
+    protein: 13.5,
+    carbs: 58.7,
+    fat: 7,
+    per100: buildFood(),
+    origin: 'search',
+    createdAt: TEST_INSTANT,
+    ...overrides,
+  });
+}
+
+export function buildWaterLog(overrides = {}) {
+  return waterLogSchema.parse({
+    date: TEST_DATE,
+    ml: 250,
+    at: TEST_INSTANT,
+    ...overrides,
+  });
+}
+
+export function buildWeightEntry(overrides = {}) {
+  return weightEntrySchema.parse({
+    date: TEST_DATE,
+    kg: 80,
+    origin: 'manual',
+    ...overrides,
+  });
+}
+
+export function buildWorkout(overrides = {}) {
+  return workoutSchema.parse({
+    state: 'planned',
+    date: TEST_DATE,
+    title: 'Upper body',
+    exercises: [],
+    durationMin: 45,
+    kcalBurned: 0,
+    origin: 'manual',
+    ...overrides,
+  });
+}
