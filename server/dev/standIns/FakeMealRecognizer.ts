@@ -1,0 +1,9 @@
+import { Router } from 'express';
+
+export class FakeMealRecognizer {}
+
+export function createMealRecognizerRouter(
+  _mealRecognizer: FakeMealRecognizer,
+): Router {
+  return Router();
+}

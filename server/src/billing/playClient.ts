@@ -1,0 +1,2 @@
+export type PlayClient = object;
+export const PLAY_CLIENT = Symbol('PlayClient');

@@ -1,0 +1,5 @@
+export class Clock {
+  getNow(): Date {
+    return new Date();
+  }
+}

@@ -1,0 +1,2 @@
+export type CoachModel = object;
+export const COACH_MODEL = Symbol('CoachModel');

@@ -1,0 +1,1 @@
+export const PASSKEY_WEB_ORIGINS = Symbol('passkeyWebOrigins');

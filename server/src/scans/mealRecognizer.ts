@@ -1,0 +1,2 @@
+export type MealRecognizer = object;
+export const MEAL_RECOGNIZER = Symbol('MealRecognizer');

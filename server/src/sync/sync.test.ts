@@ -1,0 +1,195 @@
+import { RECORD_SCHEMAS, SYNC_PAGE_SIZE } from '@sorrel/domain';
+import {
+  buildDiaryEntry,
+  buildProfile,
+  buildTargets,
+  buildWaterLog,
+  buildWeightEntry,
+  buildWorkout,
+  TEST_DATE,
+} from '@sorrel/domain/test';
+import { camelCase } from 'es-toolkit';
+import { beforeEach, describe, expect, it } from 'vitest';
+import { startTestServer } from '../../test/testServer.ts';
+import { RECORD_TABLES } from './recordData.repository.ts';
+
+const server = await startTestServer();
+let user;
+
+beforeEach(async () => {
+  user = await server.createUser();
+});
+
+function buildChange(overrides = {}) {
+  return {
+    type: 'water_log',
+    id: 'w1',
+    updatedAt: 100,
+    data: buildWaterLog(),
+    ...overrides,
+  };
+}
+
+async function postSync(changes, request = {}) {
+  const response = await user.api
+    .post('/sync')
+    .send({ cursor: 0, changes, ...request })
+    .expect(200);
+  return response.body;
+}
+
+describe('storing changes', () => {
+  it.each([
+    ['profile', 'profile', buildProfile()],
+    ['targets', TEST_DATE, buildTargets()],
+    ['diary_entry', 'e1', buildDiaryEntry({ name: `Bob's "crêpe" 🥞; --` })],
+    ['water_log', 'w1', buildWaterLog()],
+    ['weight_entry', TEST_DATE, buildWeightEntry({ kg: 84.82177319 })],
+    ['workout', 'k1', buildWorkout()],
+  ])('returns a stored %s unchanged', async (type, id, data) => {
+    const change = buildChange({ type, id, data });
+
+    expect((await postSync([change])).records).toEqual([change]);
+  });
+
+  it.each(Object.entries(RECORD_TABLES))(
+    'has one column for each field of %s',
+    async (type, table) => {
+      const columns = await server.database.query(
+        'SELECT column_name FROM information_schema.columns WHERE table_name = $1',
+        [table],
+      );
+
+      expect(
+        new Set(columns.map(column => camelCase(column.columnName))),
+      ).toEqual(
+        new Set(['userId', 'id', ...Object.keys(RECORD_SCHEMAS[type].shape)]),
+      );
+    },
+  );
+
+  it.each([
+    ['newer', 101, 500],
+    ['equally new', 100, 250],
+    ['older', 99, 250],
+  ])(
+    'resolves a %s change by updatedAt',
+    async (_description, updatedAt, expectedMl) => {
+      await postSync([buildChange()]);
+
+      const { records } = await postSync([
+        buildChange({ updatedAt, data: buildWaterLog({ ml: 500 }) }),
+      ]);
+
+      expect(records.map(record => record.data.ml)).toEqual([expectedMl]);
+    },
+  );
+
+  it('stores the newest of several changes to one record in a batch', async () => {
+    const { records } = await postSync([
+      buildChange({ updatedAt: 300 }),
+      buildChange({ updatedAt: 200 }),
+    ]);
+
+    expect(records.map(record => record.updatedAt)).toEqual([300]);
+  });
+
+  it('keeps a tombstone when an older edit arrives later', async () => {
+    const tombstone = buildChange({ updatedAt: 200, data: null });
+    await postSync([tombstone]);
+
+    expect((await postSync([buildChange()])).records).toEqual([tombstone]);
+  });
+
+  it("does not expose or overwrite another user's record with the same id", async () => {
+    const otherUser = await server.createUser();
+    await postSync([buildChange()]);
+    await otherUser.api.post('/sync').send({
+      cursor: 0,
+      changes: [buildChange({ updatedAt: 200, data: null })],
+    });
+
+    expect((await postSync([])).records).toEqual([buildChange()]);
+  });
+});
+
+describe('invalid changes', () => {
+  it.each([
+    ['an out-of-range value', { data: { ...buildWaterLog(), ml: 5000 } }],
+    [
+      'an impossible date',
+      { data: { ...buildWaterLog(), date: '2027-02-30' } },
+    ],
+    ['a malformed instant', { data: { ...buildWaterLog(), at: 'noon' } }],
+    [
+      'NUL in a name',
+      { type: 'diary_entry', data: { ...buildDiaryEntry(), name: 'a\0b' } },
+    ],
+    [
+      'a lone surrogate in a name',
+      { type: 'diary_entry', data: { ...buildDiaryEntry(), name: '\ud83e' } },
+    ],
+    ['an unknown type', { type: 'constructor' }],
+    ['a fractional updatedAt', { updatedAt: 1.5 }],
+    [
+      'a weight entry whose id is not its date',
+      { type: 'weight_entry', data: buildWeightEntry() },
+    ],
+  ])('rejects only the change with %s', async (_description, overrides) => {
+    const response = await postSync([
+      buildChange({ id: 'invalid', ...overrides }),
+      buildChange(),
+    ]);
+
+    expect(response).toMatchObject({
+      records: [{ id: 'w1' }],
+      rejected: [{ id: 'invalid', reason: expect.any(String) }],
+    });
+  });
+});
+
+describe('pulling', () => {
+  it('returns only records after the cursor', async () => {
+    const { cursor } = await postSync([buildChange()]);
+
+    const { records } = await postSync([buildChange({ id: 'w2' })], { cursor });
+
+    expect(records.map(record => record.id)).toEqual(['w2']);
+  });
+
+  it('splits a long history into pages', async () => {
+    await user.storeRecords(
+      Array.from({ length: SYNC_PAGE_SIZE + 1 }, (_, index) =>
+        buildChange({ id: `w${index}` }),
+      ),
+    );
+
+    const firstPage = await postSync([]);
+    const secondPage = await postSync([], { cursor: firstPage.cursor });
+
+    expect(
+      [firstPage, secondPage].map(page => [page.records.length, page.hasMore]),
+    ).toEqual([
+      [SYNC_PAGE_SIZE, true],
+      [1, false],
+    ]);
+  });
+
+  it('ignores a cursor from another epoch', async () => {
+    await postSync([buildChange()]);
+
+    expect(
+      (await postSync([], { cursor: 50, epoch: 'previous' })).records,
+    ).toHaveLength(1);
+  });
+
+  it('gives concurrent pushes distinct versions', async () => {
+    await Promise.all(
+      Array.from({ length: 20 }, (_, index) =>
+        postSync([buildChange({ id: `w${index}` })]),
+      ),
+    );
+
+    expect((await postSync([])).records).toHaveLength(20);
+  });
+});
