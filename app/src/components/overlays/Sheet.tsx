@@ -1,0 +1,141 @@
+import { type ReactNode, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import Animated, {
+  Easing,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { scheduleOnRN } from 'react-native-worklets';
+import { GAP, PAGE_PADDING, RADII } from '../../constants/layout';
+import { useTheme } from '../../context/ThemeContext';
+import { useDiscardConfirmation } from '../../hooks/useLeaveGuard';
+import { AppText } from '../AppText';
+import { Touchable } from '../Touchable';
+import { Overlay } from './Overlay';
+import { ToastHost } from './ToastHost';
+
+type Props = {
+  title: string;
+  /** Replaces the visible title. */
+  header?: ReactNode;
+  /** Stays below the scrolling content and above the keyboard. */
+  footer?: ReactNode;
+  /** Asks before the user dismisses the sheet. */
+  isDirty?: boolean;
+  onClose: () => void;
+  children: ReactNode;
+};
+
+const ENTRY_OFFSET = 160;
+const DISMISS_DISTANCE = 90;
+const SLIDE_TIMING = { duration: 220, easing: Easing.out(Easing.cubic) };
+
+/** A bottom sheet, open for as long as it is mounted. */
+export function Sheet({
+  title,
+  header,
+  footer,
+  isDirty,
+  onClose,
+  children,
+}: Props): ReactNode {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const confirmDiscard = useDiscardConfirmation();
+  const offset = useSharedValue(ENTRY_OFFSET);
+  const slideStyle = useAnimatedStyle(() => ({
+    transform: [{ translateY: offset.get() }],
+  }));
+
+  useEffect(() => offset.set(withTiming(0, SLIDE_TIMING)), [offset]);
+
+  async function dismissSheet(): Promise<void> {
+    if (!isDirty || (await confirmDiscard())) {
+      onClose();
+    }
+  }
+
+  const dragGesture = Gesture.Pan()
+    .activeOffsetY(8)
+    .onChange(event => offset.set(Math.max(0, event.translationY)))
+    .onEnd(event => {
+      offset.set(withTiming(0, SLIDE_TIMING));
+      if (event.translationY > DISMISS_DISTANCE) {
+        scheduleOnRN(dismissSheet);
+      }
+    });
+
+  return (
+    <Overlay label={title} onDismiss={dismissSheet}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
+        style={[styles.container, { paddingTop: insets.top + GAP }]}
+      >
+        <Animated.View
+          style={[
+            styles.sheet,
+            { backgroundColor: colors.surface, paddingBottom: insets.bottom },
+            slideStyle,
+          ]}
+        >
+          <GestureDetector gesture={dragGesture}>
+            <View collapsable={false} style={styles.header}>
+              <Touchable
+                aria-label={t('common.close')}
+                hitSlop={12}
+                onPress={dismissSheet}
+                style={styles.handleArea}
+              >
+                <View
+                  style={[styles.handle, { backgroundColor: colors.outline }]}
+                />
+              </Touchable>
+              {header ?? (
+                <AppText role="heading" variant="heading" numberOfLines={2}>
+                  {title}
+                </AppText>
+              )}
+            </View>
+          </GestureDetector>
+          <View style={styles.body}>
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={styles.content}
+            >
+              {children}
+            </ScrollView>
+            <ToastHost bottomOffset={8} />
+          </View>
+          {footer ? <View style={styles.footer}>{footer}</View> : null}
+        </Animated.View>
+      </KeyboardAvoidingView>
+    </Overlay>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  sheet: {
+    flexShrink: 1,
+    borderTopLeftRadius: RADII.sheet,
+    borderTopRightRadius: RADII.sheet,
+  },
+  header: { paddingHorizontal: PAGE_PADDING, paddingBottom: GAP },
+  handleArea: { alignSelf: 'center', padding: 11 },
+  handle: { width: 40, height: 4, borderRadius: RADII.pill },
+  body: { flexShrink: 1 },
+  content: { gap: GAP, paddingHorizontal: PAGE_PADDING, paddingBottom: GAP },
+  footer: {
+    gap: 8,
+    paddingHorizontal: PAGE_PADDING,
+    paddingTop: 4,
+    paddingBottom: GAP,
+  },
+});

@@ -1,0 +1,7 @@
+import type { ReactNode } from 'react';
+
+export function PasskeySignInButton(_props: {
+  onUseEmail: () => void;
+}): ReactNode {
+  return null;
+}

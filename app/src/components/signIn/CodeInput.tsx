@@ -1,0 +1,69 @@
+import { EMAIL_CODE_LENGTH } from '@sorrel/domain';
+import { range } from 'es-toolkit';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, TextInput, View } from 'react-native';
+import { RADII } from '../../constants/layout';
+import { useTheme } from '../../context/ThemeContext';
+import { AppText } from '../AppText';
+import { Row } from '../layout/Stack';
+
+type Props = {
+  code: string;
+  hasError: boolean;
+  onChange: (code: string) => void;
+};
+
+/** One transparent input lies over the digit boxes, so that pasting and autofill work. */
+export function CodeInput({ code, hasError, onChange }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const inactiveBorderColor = hasError ? colors.danger : colors.outline;
+
+  return (
+    <View>
+      <Row aria-hidden>
+        {range(EMAIL_CODE_LENGTH).map(index => (
+          <View
+            key={index}
+            style={[
+              styles.digit,
+              {
+                backgroundColor: colors.surface,
+                borderColor:
+                  index === code.length ? colors.primary : inactiveBorderColor,
+              },
+            ]}
+          >
+            <AppText variant="title">{code[index]}</AppText>
+          </View>
+        ))}
+      </Row>
+      <TextInput
+        aria-label={t('signIn.code.label')}
+        value={code}
+        onChangeText={text =>
+          onChange(text.replace(/\D/g, '').slice(0, EMAIL_CODE_LENGTH))
+        }
+        inputMode="numeric"
+        autoComplete="one-time-code"
+        autoFocus
+        caretHidden
+        style={[StyleSheet.absoluteFill, styles.input]}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  digit: {
+    flex: 1,
+    height: 64,
+    borderRadius: RADII.field,
+    borderWidth: 1.5,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  // Android's screen reader skips a view whose opacity is zero.
+  input: { opacity: 0.02, color: 'transparent' },
+});

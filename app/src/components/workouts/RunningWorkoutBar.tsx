@@ -1,0 +1,5 @@
+import type { ReactNode } from 'react';
+
+export function RunningWorkoutBar(): ReactNode {
+  return null;
+}

@@ -1,0 +1,54 @@
+import {
+  createContext,
+  type PropsWithChildren,
+  type ReactNode,
+  useContext,
+} from 'react';
+import { useColorScheme } from 'react-native';
+import {
+  type Colors,
+  darkCardColors,
+  darkColors,
+  lightColors,
+} from '../constants/colors';
+import { useSetting } from '../hooks/useSetting';
+import type { Setting } from '../storage/SettingsStore';
+import { useAppRuntime } from './AppContext';
+
+export type ThemePreference = 'system' | 'light' | 'dark';
+type Theme = { colors: Colors; isDark: boolean };
+
+export const THEME_PREFERENCE: Setting<ThemePreference> = {
+  key: 'theme',
+  defaultValue: 'system',
+};
+
+const LIGHT_THEME: Theme = { colors: lightColors, isDark: false };
+const DARK_THEME: Theme = { colors: darkColors, isDark: true };
+const DARK_CARD_THEME: Theme = { colors: darkCardColors, isDark: true };
+
+const ThemeContext = createContext(LIGHT_THEME);
+
+export function ThemeProvider({ children }: PropsWithChildren): ReactNode {
+  const [preference] = useSetting(
+    useAppRuntime().deviceSettings,
+    THEME_PREFERENCE,
+  );
+  const systemScheme = useColorScheme();
+  const scheme = preference === 'system' ? systemScheme : preference;
+
+  return (
+    <ThemeContext value={scheme === 'dark' ? DARK_THEME : LIGHT_THEME}>
+      {children}
+    </ThemeContext>
+  );
+}
+
+/** Gives its children the colors for a slate background. */
+export function DarkCardTheme({ children }: PropsWithChildren): ReactNode {
+  return <ThemeContext value={DARK_CARD_THEME}>{children}</ThemeContext>;
+}
+
+export function useTheme(): Theme {
+  return useContext(ThemeContext);
+}

@@ -1,0 +1,42 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useConfirmation } from '../context/ConfirmationContext';
+
+export function useDiscardConfirmation(): () => Promise<boolean> {
+  const { t } = useTranslation();
+  const requestConfirmation = useConfirmation();
+  return () =>
+    requestConfirmation({
+      title: t('common.discard.title'),
+      message: t('common.discard.message'),
+      confirmLabel: t('common.discard.confirm'),
+      cancelLabel: t('common.discard.cancel'),
+      isDestructive: true,
+    });
+}
+
+/**
+ * Asks before an edited form's screen closes. Returns `leaveScreen`, to call after
+ * saving: it navigates (back, by default) without asking, and ignores a double tap.
+ */
+export function useLeaveGuard(
+  isDirty: boolean,
+): (navigate?: () => void) => void {
+  const navigation = useNavigation();
+  const confirmDiscard = useDiscardConfirmation();
+  const isSavedRef = useRef(false);
+
+  usePreventRemove(isDirty, async ({ data }) => {
+    if (isSavedRef.current || (await confirmDiscard())) {
+      navigation.dispatch(data.action);
+    }
+  });
+
+  return (navigate = navigation.goBack) => {
+    if (!isSavedRef.current) {
+      isSavedRef.current = true;
+      navigate();
+    }
+  };
+}

@@ -1,0 +1,5 @@
+import type { BillingClient } from '../types/billing.type';
+
+export function createBillingClient(): BillingClient {
+  return {};
+}

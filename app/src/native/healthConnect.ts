@@ -1,0 +1,5 @@
+import type { HealthConnectClient } from '../types/healthConnect.type';
+
+export function createHealthConnectClient(): HealthConnectClient {
+  return {};
+}

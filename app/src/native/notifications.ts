@@ -1,0 +1,5 @@
+import type { Notifications } from '../types/notifications.type';
+
+export function createNotifications(): Notifications {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { PasskeyClient } from '../types/passkeys.type';
+
+export function createPasskeyClient(): PasskeyClient {
+  return {};
+}

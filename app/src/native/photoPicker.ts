@@ -1,0 +1,5 @@
+import type { PhotoPicker } from '../types/photoPicker.type';
+
+export function createPhotoPicker(): PhotoPicker {
+  return {};
+}

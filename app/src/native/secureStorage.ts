@@ -1,0 +1,23 @@
+import {
+  getGenericPassword,
+  resetGenericPassword,
+  setGenericPassword,
+  STORAGE_TYPE,
+} from 'react-native-keychain';
+import type { SecureStorage } from '../types/device.type';
+
+export const keystoreStorage: SecureStorage = {
+  async getItem(key) {
+    const credentials = await getGenericPassword({ service: key });
+    return credentials ? credentials.password : null;
+  },
+  async setItem(key, value) {
+    await setGenericPassword(key, value, {
+      service: key,
+      storage: STORAGE_TYPE.AES_GCM_NO_AUTH,
+    });
+  },
+  async removeItem(key) {
+    await resetGenericPassword({ service: key });
+  },
+};

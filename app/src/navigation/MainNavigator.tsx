@@ -1,0 +1,44 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactNode } from 'react';
+import { PasskeyOffer } from '../components/passkeys/PasskeyOffer';
+import { HealthConnectProvider } from '../context/HealthConnectContext';
+import { usePurchaseSync } from '../hooks/billing/usePurchaseSync';
+import { useDeepLinks } from '../hooks/reminders/useDeepLinks';
+import { useReminderScheduling } from '../hooks/reminders/useReminderScheduling';
+import { PaywallScreen } from '../screens/paywall/PaywallScreen';
+import { PhotoScanScreen } from '../screens/photoScan/PhotoScanScreen';
+import { PrivacyNoticeScreen } from '../screens/privacy/PrivacyNoticeScreen';
+import { SyncStatusScreen } from '../screens/sync/SyncStatusScreen';
+import type { MainStackParams } from '../types/routes/main.type';
+import { MODAL_OPTIONS, SCREEN_OPTIONS } from './screenOptions';
+import { TabNavigator } from './TabNavigator';
+import { WorkoutFlowNavigator } from './WorkoutFlowNavigator';
+
+const Stack = createNativeStackNavigator<MainStackParams>();
+
+/** A component of its own, so that these hooks never re-render the navigator. */
+function BackgroundTasks(): ReactNode {
+  useDeepLinks();
+  usePurchaseSync();
+  useReminderScheduling();
+  return null;
+}
+
+export function MainNavigator(): ReactNode {
+  return (
+    <HealthConnectProvider>
+      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+        <Stack.Screen name="Tabs" component={TabNavigator} />
+        <Stack.Group screenOptions={MODAL_OPTIONS}>
+          <Stack.Screen name="PhotoScan" component={PhotoScanScreen} />
+          <Stack.Screen name="Paywall" component={PaywallScreen} />
+          <Stack.Screen name="WorkoutFlow" component={WorkoutFlowNavigator} />
+        </Stack.Group>
+        <Stack.Screen name="SyncStatus" component={SyncStatusScreen} />
+        <Stack.Screen name="PrivacyNotice" component={PrivacyNoticeScreen} />
+      </Stack.Navigator>
+      <BackgroundTasks />
+      <PasskeyOffer />
+    </HealthConnectProvider>
+  );
+}

@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../../components/AppText';
+import { Card, DarkCard } from '../../components/Card';
+import { Screen } from '../../components/layout/Screen';
+import { ScreenHeader } from '../../components/layout/ScreenHeader';
+import { Column, Row } from '../../components/layout/Stack';
+import { Picture } from '../../components/Picture';
+
+export function PrivacyNoticeScreen(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Screen header={<ScreenHeader title={t('privacyNotice.title')} />}>
+      <DarkCard>
+        <Row gap={14}>
+          <Picture name="lock" size={48} />
+          <Column flex={1}>
+            <AppText>{t('privacyNotice.summary')}</AppText>
+          </Column>
+        </Row>
+      </DarkCard>
+      {t('privacyNotice.sections', { returnObjects: true }).map(section => (
+        <Card key={section.title}>
+          <Column gap={4}>
+            <AppText role="heading" variant="section">
+              {section.title}
+            </AppText>
+            <AppText color="textMuted">{section.text}</AppText>
+          </Column>
+        </Card>
+      ))}
+    </Screen>
+  );
+}

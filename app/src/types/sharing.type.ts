@@ -1,0 +1,4 @@
+/** Android's share sheet. */
+export type Sharing = {
+  shareText: (text: string) => Promise<void>;
+};
