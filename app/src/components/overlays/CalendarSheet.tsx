@@ -80,7 +80,7 @@ function DayCell({
 }
 
 /** A month grid whose weeks start on Monday. Choosing a date closes it. */
-export function DatePickerSheet({
+export function CalendarSheet({
   title,
   selectedDate,
   range = {},
