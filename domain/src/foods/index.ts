@@ -1,2 +1,5 @@
 export * from './food.ts';
 export * from './foodPictures.data.ts';
+export * from './foodSearch.ts';
+export * from './searchText.ts';
+export * from './selectFoodPicture.ts';
