@@ -13,6 +13,8 @@ CREATE TABLE workouts (
   origin text NOT NULL CHECK (origin IN ('manual', 'coach', 'program', 'health_connect')),
   started_at timestamptz,
   source_app text,
+  planned_date date,
+  notes text,
   PRIMARY KEY (user_id, id)
 );
 CREATE INDEX ON workouts (user_id, date);
@@ -21,6 +23,10 @@ CREATE TABLE custom_exercises (
   user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
   id text NOT NULL,
   name text NOT NULL,
+  category text NOT NULL CHECK (category IN ('strength', 'cardio', 'mobility')),
+  measure text NOT NULL CHECK (measure IN ('load_reps', 'reps', 'seconds', 'load_seconds')),
+  primary_muscles jsonb NOT NULL,
+  equipment jsonb NOT NULL,
   PRIMARY KEY (user_id, id)
 );
 
@@ -31,5 +37,6 @@ CREATE TABLE programs (
   weeks integer NOT NULL CHECK (weeks >= 1),
   days jsonb NOT NULL,
   start_date date,
+  run_count integer NOT NULL CHECK (run_count >= 0),
   PRIMARY KEY (user_id, id)
 );

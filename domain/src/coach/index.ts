@@ -1,1 +1,3 @@
-export {};
+export * from './coach.ts';
+export * from './coachCandidates.ts';
+export * from './coachDraft.ts';

@@ -1,0 +1,117 @@
+import { range, sumBy } from 'es-toolkit';
+import type { Exercise, ExerciseMeasure } from './exercise.ts';
+import type { SetField, WorkoutExercise, WorkoutSet } from './workout.ts';
+
+export const DEFAULT_REST_SECONDS = 90;
+const DEFAULT_STRENGTH_SET_COUNT = 3;
+
+const SET_FIELDS: SetField[] = ['loadKg', 'reps', 'seconds'];
+const FIELDS_BY_MEASURE: Record<ExerciseMeasure, SetField[]> = {
+  load_reps: ['loadKg', 'reps'],
+  reps: ['reps'],
+  seconds: ['seconds'],
+  load_seconds: ['loadKg', 'seconds'],
+};
+
+export function createSets(
+  setCount: number,
+  values: Partial<WorkoutSet> = {},
+): WorkoutSet[] {
+  return range(setCount).map(() => ({
+    reps: null,
+    loadKg: null,
+    seconds: null,
+    isDone: false,
+    isWarmUp: false,
+    ...values,
+  }));
+}
+
+export function createWorkoutExercise(
+  { id, name, category }: Exercise,
+  sets: WorkoutSet[] = createSets(
+    category === 'strength' ? DEFAULT_STRENGTH_SET_COUNT : 1,
+  ),
+  restSeconds: number = category === 'strength' ? DEFAULT_REST_SECONDS : 0,
+): WorkoutExercise {
+  return { exerciseId: id, name, sets, restSeconds, notes: null };
+}
+
+/** The fields that `measure` records, plus any that a set has a value for. */
+export function listSetFields(
+  sets: readonly WorkoutSet[],
+  measure: ExerciseMeasure | undefined,
+): SetField[] {
+  const isTimed = sets.some(set => set.seconds !== null);
+  const measuredFields =
+    FIELDS_BY_MEASURE[measure ?? (isTimed ? 'seconds' : 'load_reps')];
+  return SET_FIELDS.filter(
+    field =>
+      measuredFields.includes(field) || sets.some(set => set[field] !== null),
+  );
+}
+
+/** For each of `sets`, its counterpart in `previousSets`. Warm-up and working sets are counted separately. */
+export function matchPreviousSets(
+  sets: readonly WorkoutSet[],
+  previousSets: readonly WorkoutSet[],
+): (WorkoutSet | undefined)[] {
+  return sets.map(({ isWarmUp }, index) => {
+    const isSameKind = (set: WorkoutSet): boolean => set.isWarmUp === isWarmUp;
+    const counterparts = previousSets.filter(isSameKind);
+    return (
+      counterparts[sets.slice(0, index).filter(isSameKind).length] ??
+      counterparts.at(-1)
+    );
+  });
+}
+
+/** Fills empty values from `previousSets` and keeps planned ones. */
+export function prefillSets(
+  sets: readonly WorkoutSet[],
+  previousSets: readonly WorkoutSet[],
+): WorkoutSet[] {
+  const counterparts = matchPreviousSets(sets, previousSets);
+  return sets.map((set, index) => ({
+    ...set,
+    loadKg: set.loadKg ?? counterparts[index]?.loadKg ?? null,
+    reps: set.reps ?? counterparts[index]?.reps ?? null,
+    seconds: set.seconds ?? counterparts[index]?.seconds ?? null,
+  }));
+}
+
+export function markAllSets(
+  exercises: readonly WorkoutExercise[],
+  state: Pick<WorkoutSet, 'isDone'>,
+): WorkoutExercise[] {
+  return exercises.map(exercise => ({
+    ...exercise,
+    sets: exercise.sets.map(set => ({ ...set, ...state })),
+  }));
+}
+
+/** Removes the sets that are not done, and the exercises left without a set. */
+export function filterDoneSets(
+  exercises: readonly WorkoutExercise[],
+): WorkoutExercise[] {
+  return exercises
+    .map(exercise => ({
+      ...exercise,
+      sets: exercise.sets.filter(set => set.isDone),
+    }))
+    .filter(exercise => exercise.sets.length > 0);
+}
+
+export function countSets(exercises: readonly WorkoutExercise[]): number {
+  return sumBy(exercises, exercise => exercise.sets.length);
+}
+
+/** The sum of load × reps over working sets. */
+export function calculateVolumeKg(
+  exercises: readonly WorkoutExercise[],
+): number {
+  const workingSets = exercises
+    .flatMap(exercise => exercise.sets)
+    .filter(set => !set.isWarmUp);
+  return sumBy(workingSets, set => (set.loadKg ?? 0) * (set.reps ?? 0));
+}

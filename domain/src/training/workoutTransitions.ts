@@ -1,0 +1,96 @@
+import { millisecondsInMinute } from 'date-fns/constants';
+import { clamp } from 'es-toolkit';
+import type { LocalDate } from '../dates/localDate.ts';
+import { type Workout, WORKOUT_DURATION_MIN_RANGE } from './workout.ts';
+import { estimateDurationMin } from './workoutEstimates.ts';
+import { markAllSets } from './workoutSets.ts';
+
+/** A workout that runs this much longer than its estimate was left running by mistake. */
+const MAX_OVERRUN_MIN = 240;
+
+export function createPlannedWorkout(
+  { title, exercises }: Pick<Workout, 'title' | 'exercises'>,
+  date: LocalDate,
+): Workout {
+  return {
+    state: 'planned',
+    date,
+    title,
+    exercises: markAllSets(exercises, { isDone: false }),
+    durationMin: estimateDurationMin(exercises),
+    kcalBurned: 0,
+    programId: null,
+    origin: 'manual',
+    startedAt: null,
+    sourceApp: null,
+    plannedDate: null,
+    notes: null,
+  };
+}
+
+/** A workout belongs to the date on which it starts, whatever date it was planned for. */
+export function startWorkout(
+  workout: Workout,
+  nowMs: number,
+  today: LocalDate,
+): Workout {
+  return {
+    ...workout,
+    state: 'in_progress',
+    date: today,
+    plannedDate: workout.date,
+    startedAt: new Date(nowMs).toISOString(),
+  };
+}
+
+/** Returns the workout as planned again, or `null` when it was started without a plan. */
+export function discardWorkout(workout: Workout): Workout | null {
+  if (workout.plannedDate === null) {
+    return null;
+  }
+  return {
+    ...workout,
+    state: 'planned',
+    date: workout.plannedDate,
+    plannedDate: null,
+    startedAt: null,
+    exercises: markAllSets(workout.exercises, { isDone: false }),
+  };
+}
+
+export function finishWorkout(
+  workout: Workout,
+  result: Pick<Workout, 'exercises' | 'durationMin' | 'kcalBurned'>,
+  nowMs: number,
+): Workout {
+  return {
+    ...workout,
+    ...result,
+    state: 'done',
+    exercises: markAllSets(result.exercises, { isDone: true }),
+    plannedDate: null,
+    startedAt:
+      workout.startedAt ??
+      new Date(nowMs - result.durationMin * millisecondsInMinute).toISOString(),
+  };
+}
+
+export function calculateElapsedMs(
+  { startedAt }: Pick<Workout, 'startedAt'>,
+  nowMs: number,
+): number {
+  return startedAt === null ? 0 : Math.max(0, nowMs - Date.parse(startedAt));
+}
+
+/** The elapsed time, or the estimate for a workout that was left running. */
+export function suggestDurationMin(workout: Workout, nowMs: number): number {
+  const elapsedMin = Math.round(
+    calculateElapsedMs(workout, nowMs) / millisecondsInMinute,
+  );
+  const estimatedMin = estimateDurationMin(workout.exercises);
+  return clamp(
+    elapsedMin > estimatedMin + MAX_OVERRUN_MIN ? estimatedMin : elapsedMin,
+    WORKOUT_DURATION_MIN_RANGE.min,
+    WORKOUT_DURATION_MIN_RANGE.max,
+  );
+}
