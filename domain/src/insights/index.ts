@@ -1,1 +1,4 @@
-export {};
+export * from './estimateExpenditure.ts';
+export * from './listTopFoods.ts';
+export * from './suggestTargets.ts';
+export * from './summarizePeriod.ts';
