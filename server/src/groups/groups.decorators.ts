@@ -1,0 +1,6 @@
+import { Param } from '@nestjs/common';
+import { z } from 'zod';
+
+export function UuidParam(name: string): ParameterDecorator {
+  return Param(name, { schema: z.uuid().toLowerCase() });
+}
