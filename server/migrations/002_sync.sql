@@ -1,11 +1,7 @@
 -- Up Migration
 
--- One row. The restore procedure replaces its value.
-CREATE TABLE sync_epoch (
-  is_singleton boolean PRIMARY KEY DEFAULT true CHECK (is_singleton),
-  epoch uuid NOT NULL DEFAULT gen_random_uuid()
-);
-INSERT INTO sync_epoch DEFAULT VALUES;
+-- pg_dump stores a materialized view's query and not its row, so every restored dump gets a new epoch.
+CREATE MATERIALIZED VIEW sync_epoch AS SELECT gen_random_uuid() AS epoch;
 
 -- The ledger. A record's data is in the table of its type; tombstones are never purged.
 CREATE TABLE sync_records (
@@ -15,6 +11,8 @@ CREATE TABLE sync_records (
   updated_at bigint NOT NULL,
   version bigint NOT NULL,
   is_deleted boolean NOT NULL,
+  -- The length of the record's data as JSON, which bounds the size of a page.
+  json_length integer NOT NULL,
   PRIMARY KEY (user_id, type, id),
   UNIQUE (user_id, version)
 );

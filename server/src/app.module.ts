@@ -7,13 +7,14 @@ import { Clock } from './clock/clock.ts';
 import { CoachModule } from './coach/coach.module.ts';
 import { COACH_MODEL } from './coach/coachModel.ts';
 import { CONFIG } from './config/config.ts';
-import { Database } from './database/database.ts';
+import { Database, SERVER_TIMEOUTS } from './database/database.ts';
 import type { ServerDependencies } from './dependencies.ts';
 import { FoodsModule } from './foods/foods.module.ts';
 import { GroupsModule } from './groups/groups.module.ts';
 import { HealthModule } from './health/health.module.ts';
 import { PASSKEY_WEB_ORIGINS } from './passkeys/passkeyOrigins.ts';
 import { PasskeysModule } from './passkeys/passkeys.module.ts';
+import { RequestRateModule } from './rateLimits/requestRate.module.ts';
 import { MEAL_RECOGNIZER } from './scans/mealRecognizer.ts';
 import { ScansModule } from './scans/scans.module.ts';
 import { SyncModule } from './sync/sync.module.ts';
@@ -28,6 +29,7 @@ import { SyncModule } from './sync/sync.module.ts';
     GroupsModule,
     HealthModule,
     PasskeysModule,
+    RequestRateModule,
     ScansModule,
     SyncModule,
   ],
@@ -39,7 +41,10 @@ export class AppModule {
       { provide: Clock, useValue: dependencies.clock },
       {
         provide: Database,
-        useValue: new Database(dependencies.config.DATABASE_URL),
+        useValue: new Database(dependencies.config.DATABASE_URL, {
+          ...SERVER_TIMEOUTS,
+          max: dependencies.config.DATABASE_POOL_SIZE,
+        }),
       },
       { provide: MEAL_RECOGNIZER, useValue: dependencies.mealRecognizer },
       { provide: COACH_MODEL, useValue: dependencies.coachModel },

@@ -3,13 +3,19 @@ import { ConsoleLogger } from '@nestjs/common';
 import { NestFactory } from '@nestjs/core';
 import type { NestExpressApplication } from '@nestjs/platform-express';
 import { DocumentBuilder, SwaggerModule } from '@nestjs/swagger';
-import { MAX_REQUEST_BODY_BYTES } from '@sorrel/domain';
+import { MAX_SYNC_BODY_BYTES } from '@sorrel/domain';
+import { json } from 'express';
 import helmet from 'helmet';
 import { AppModule } from './app.module.ts';
 import type { ServerDependencies } from './dependencies.ts';
 import { ErrorFilter } from './http/error.filter.ts';
 import { createRequestLogger } from './http/requestLogger.ts';
 import { RequestValidationPipe } from './http/validation.pipe.ts';
+import { RequestRateGuard } from './rateLimits/requestRate.guard.ts';
+
+const MAX_JSON_BODY_BYTES = 100_000;
+// Longer than a proxy's usual 60 s, so that the proxy never reuses a connection as the server closes it.
+const KEEP_ALIVE_TIMEOUT_MS = 65_000;
 
 function serveOpenApiDocument(app: NestExpressApplication): void {
   const options = new DocumentBuilder()
@@ -46,10 +52,14 @@ export async function createApp(
         }),
     },
   );
+  app.getHttpServer().keepAliveTimeout = KEEP_ALIVE_TIMEOUT_MS;
   app.set('trust proxy', config.TRUSTED_PROXIES ?? false);
   app.use(createRequestLogger(config.LOG_LEVEL, logDestination));
   app.use(helmet());
-  app.useBodyParser('json', { limit: MAX_REQUEST_BODY_BYTES });
+  app.use('/sync', json({ limit: MAX_SYNC_BODY_BYTES }));
+  app.use(json({ limit: MAX_JSON_BODY_BYTES }));
+  // Runs after AuthGuard, which identifies the user.
+  app.useGlobalGuards(app.get(RequestRateGuard));
   app.useGlobalPipes(new RequestValidationPipe());
   app.useGlobalFilters(new ErrorFilter());
   serveOpenApiDocument(app);

@@ -1,4 +1,4 @@
-import { apiErrorSchema } from '@sorrel/domain';
+import { apiErrorSchema, SYNC_EPOCH_HEADER } from '@sorrel/domain';
 import axios, {
   type AxiosInstance,
   type AxiosResponse,
@@ -9,7 +9,10 @@ import axios, {
 import type { AppDependencies } from '../types/dependencies.type';
 
 export type ApiClient = AxiosInstance;
-type Authorization = { token: string; onUnauthorized: () => void };
+type Authorization = {
+  token: string;
+  onUnauthorized: (serverEpoch: string | undefined) => void;
+};
 
 const REQUEST_TIMEOUT_MS = 20_000;
 
@@ -65,7 +68,7 @@ export function createApiClient(
       throw new ApiRequestError('offline', error.message);
     }
     if (apiError.statusCode === HttpStatusCode.Unauthorized) {
-      authorization?.onUnauthorized();
+      authorization?.onUnauthorized(error.response?.headers[SYNC_EPOCH_HEADER]);
     }
     throw new ApiRequestError(
       apiError.code,

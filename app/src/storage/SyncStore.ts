@@ -8,7 +8,7 @@ import {
   type SyncResponse,
 } from '@sorrel/domain';
 import type { SqlDatabase } from '../types/device.type';
-import type { RecordStore } from './RecordStore';
+import type { RecordStore, SyncState } from './RecordStore';
 import { runInTransaction } from './runInTransaction';
 import type { Setting, SettingsStore } from './SettingsStore';
 
@@ -35,6 +35,13 @@ export const HAS_COMPLETED_PULL: Setting<boolean> = {
   defaultValue: false,
 };
 
+const SELECT_CHANGES =
+  'SELECT type, id, updated_at AS updatedAt, data FROM records';
+
+function parseChange(row: ChangeRow): SyncRecord {
+  return { ...row, data: row.data && JSON.parse(row.data) };
+}
+
 /** The phone's side of the sync protocol; see docs/sync.md. */
 export class SyncStore {
   constructor(
@@ -50,7 +57,7 @@ export class SyncStore {
   /** Returns as many local changes as fit in one request. */
   listNextChanges(): SyncRecord[] {
     const rows = this.database.execute<ChangeRow>(
-      "SELECT type, id, updated_at AS updatedAt, data FROM records WHERE sync_state = 'local' LIMIT ?",
+      `${SELECT_CHANGES} WHERE sync_state = 'local' LIMIT ?`,
       [MAX_SYNC_CHANGE_COUNT],
     );
     const changes: SyncRecord[] = [];
@@ -60,16 +67,18 @@ export class SyncStore {
       if (changes.length > 0 && jsonLength > MAX_SYNC_JSON_LENGTH) {
         break;
       }
-      changes.push({ ...row, data: row.data && JSON.parse(row.data) });
+      changes.push(parseChange(row));
     }
     return changes;
   }
 
   /** Returns whether the server has more records to pull. */
   applyResponse(response: SyncResponse): boolean {
-    const { epoch } = this.settings.getValue(CHECKPOINT);
-    if (epoch !== null && epoch !== response.epoch) {
-      this.startEpoch(response.epoch);
+    if (
+      this.isNewEpoch(response.epoch) ||
+      response.cursor < this.settings.getValue(CHECKPOINT).cursor
+    ) {
+      this.restartSync(response.epoch);
       return true;
     }
 
@@ -80,14 +89,7 @@ export class SyncStore {
           [type, id, updatedAt],
         );
       }
-      for (const record of response.records) {
-        if (
-          record.updatedAt >=
-          (this.records.getUpdatedAt(record.type, record.id) ?? 0)
-        ) {
-          this.records.replaceRow(record, 'synced');
-        }
-      }
+      response.records.forEach(record => this.mergeRecord(record, 'synced'));
       this.settings.setValue(CHECKPOINT, {
         cursor: response.cursor,
         epoch: response.epoch,
@@ -136,13 +138,37 @@ export class SyncStore {
     });
   }
 
-  /** The server was restored from a backup, so it may lack any record. */
-  private startEpoch(epoch: string): void {
+  /** Whether the server was restored from a backup since this phone's last sync. */
+  isNewEpoch(serverEpoch: string): boolean {
+    const { epoch } = this.settings.getValue(CHECKPOINT);
+    return epoch !== null && epoch !== serverEpoch;
+  }
+
+  /** Queues every record for pushing, because the server may have lost any of them. */
+  restartSync(epoch: string): void {
     runInTransaction(this.database, () => {
       this.database.execute(
         "UPDATE records SET sync_state = 'local' WHERE sync_state = 'synced'",
       );
       this.settings.setValue(CHECKPOINT, { cursor: 0, epoch });
     });
+  }
+
+  /** Queues all of `source`'s records for pushing. */
+  copyRecordsFrom(source: SyncStore): void {
+    const rows = source.database.execute<ChangeRow>(SELECT_CHANGES);
+    runInTransaction(this.database, () =>
+      rows.forEach(row => this.mergeRecord(parseChange(row), 'local')),
+    );
+  }
+
+  /** Stores `record` unless this phone has a newer one. */
+  private mergeRecord(record: SyncRecord, syncState: SyncState): void {
+    if (
+      record.updatedAt >=
+      (this.records.getUpdatedAt(record.type, record.id) ?? 0)
+    ) {
+      this.records.replaceRow(record, syncState);
+    }
   }
 }

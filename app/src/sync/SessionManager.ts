@@ -14,6 +14,10 @@ import {
   saveSession,
 } from '../storage/storedSession';
 import type { AppDependencies } from '../types/dependencies.type';
+import {
+  recoverRestoredAccount,
+  saveRestoredAccount,
+} from './restoredAccounts';
 import { SyncEngine } from './SyncEngine';
 
 export type SignedInUser = {
@@ -50,6 +54,7 @@ export class SessionManager {
   }
 
   async signIn(session: Session): Promise<void> {
+    await recoverRestoredAccount(this.dependencies, session);
     await saveSession(this.dependencies.secureStorage, session);
     await this.startSession(session);
   }
@@ -82,20 +87,34 @@ export class SessionManager {
     const storage = await openUserStorage(this.dependencies, session.userId);
     const api = createApiClient(this.dependencies, {
       token: session.token,
-      onUnauthorized: () => {
-        // A late 401 for an earlier session must not end the current one.
-        if (this.state.user?.session === session) {
-          void this.signOut('unauthorized');
-        }
-      },
+      onUnauthorized: serverEpoch =>
+        void this.endRefusedSession(session, serverEpoch),
     });
     const syncEngine = new SyncEngine(
       storage,
       (request, signal) => postSync(api, request, signal),
       this.dependencies,
     );
+    this.state.user?.syncEngine.stop();
     this.setState({ api, user: { session, storage, syncEngine } });
     syncEngine.start();
+  }
+
+  private async endRefusedSession(
+    session: Session,
+    serverEpoch: string | undefined,
+  ): Promise<void> {
+    const { user } = this.state;
+    // A late 401 for an earlier session must not end the current one.
+    if (user?.session !== session) {
+      return;
+    }
+    // The session is newer than the server's backup, so this phone may hold the only copy of its synced records.
+    if (serverEpoch && user.storage.sync.isNewEpoch(serverEpoch)) {
+      user.storage.sync.restartSync(serverEpoch);
+      await saveRestoredAccount(this.dependencies, session);
+    }
+    await this.signOut('unauthorized');
   }
 
   private setState(state: SessionState): void {

@@ -51,8 +51,8 @@ export class SyncEngine {
 
   start(): void {
     this.subscriptions = [
-      this.device.connectivity.subscribe(this.syncNow),
-      this.device.subscribeToResume(this.syncNow),
+      this.device.connectivity.subscribe(this.syncWithoutBackoff),
+      this.device.subscribeToResume(this.syncWithoutBackoff),
       this.storage.records.changes.subscribe(({ isLocal }) => {
         if (isLocal) {
           this.scheduleSync(WRITE_DEBOUNCE_MS);
@@ -68,6 +68,12 @@ export class SyncEngine {
     clearTimeout(this.timer);
     this.subscriptions.forEach(unsubscribe => unsubscribe());
   }
+
+  /** A request that is still pending on the previous network will fail, and its retry must not wait for minutes. */
+  private readonly syncWithoutBackoff = (): void => {
+    this.retryDelayMs = FIRST_RETRY_DELAY_MS;
+    void this.syncNow();
+  };
 
   private scheduleSync(delayMs: number): void {
     clearTimeout(this.timer);

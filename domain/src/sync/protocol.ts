@@ -2,10 +2,12 @@ import { z } from 'zod';
 
 export const MAX_SYNC_CHANGE_COUNT = 500;
 export const SYNC_PAGE_SIZE = 1000;
-/** The limit, in UTF-16 code units of JSON, for one record's data and for one batch's. */
+/** The limit, in UTF-16 code units of JSON, for the data of one record, one batch and one page. */
 export const MAX_SYNC_JSON_LENGTH = 1_000_000;
 /** Holds a full batch at three UTF-8 bytes per code unit, with its envelopes. */
-export const MAX_REQUEST_BODY_BYTES = 4_000_000;
+export const MAX_SYNC_BODY_BYTES = 4_000_000;
+/** Carries the epoch on a 401, so that a phone can tell a restored database from a revoked session. */
+export const SYNC_EPOCH_HEADER = 'sync-epoch';
 
 /** The envelope only. `validateChange` checks each change alone, so that a bad one blocks no other. */
 const syncRecordSchema = z.object({

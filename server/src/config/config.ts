@@ -5,6 +5,7 @@ export const databaseConfigSchema = z.object({
 });
 
 export const configSchema = databaseConfigSchema.extend({
+  DATABASE_POOL_SIZE: z.coerce.number().int().min(2).default(10),
   PUBLIC_URL: z.url({ protocol: /^https?$/ }),
   SMTP_URL: z.url({ protocol: /^smtps?$/ }),
   MAIL_FROM: z.string().includes('@'),
@@ -17,6 +18,8 @@ export const configSchema = databaseConfigSchema.extend({
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
   /** Comma-separated addresses or subnets whose `X-Forwarded-For` header is trusted. */
   TRUSTED_PROXIES: z.string().optional(),
+  /** Per route and instance, for one user or, on a public route, one client address. */
+  REQUESTS_PER_MINUTE: z.coerce.number().int().min(1).default(6000),
   LOG_LEVEL: z
     .enum(['debug', 'info', 'warn', 'error', 'silent'])
     .default('info'),

@@ -1,30 +1,53 @@
 import { AsyncLocalStorage } from 'node:async_hooks';
 import { Logger, type OnApplicationShutdown } from '@nestjs/common';
-import { camelCase, zipObject } from 'es-toolkit';
+import { camelCase, memoize, zipObject } from 'es-toolkit';
 import pg from 'pg';
+import { throwDriverError } from './databaseErrors.ts';
+
+/** `client` is unset once the transaction has ended, so work that outlives it uses the pool. */
+type Transaction = { client?: pg.PoolClient };
 
 const CONNECTION_TIMEOUT_MS = 10_000;
 
+/** For serving requests: a stalled instance or query must not hold a lock or a connection for long. */
+export const SERVER_TIMEOUTS: pg.PoolConfig = {
+  lock_timeout: 10_000,
+  idle_in_transaction_session_timeout: 60_000,
+  query_timeout: 120_000,
+};
+
 const { builtins } = pg.types;
+const parseTimestamp = pg.types.getTypeParser(builtins.TIMESTAMPTZ);
 const typeParsers = new pg.TypeOverrides();
 typeParsers.setTypeParser(builtins.DATE, text => text);
 typeParsers.setTypeParser(builtins.TIMESTAMPTZ, text =>
-  new Date(text).toISOString(),
+  parseTimestamp(text).toISOString(),
 );
 typeParsers.setTypeParser(builtins.INT8, Number);
 typeParsers.setTypeParser(builtins.NUMERIC, Number);
 
+const getFieldName = memoize(camelCase);
+
+async function commitTransaction(client: pg.PoolClient): Promise<void> {
+  const { command } = await client.query('COMMIT').catch(throwDriverError);
+  // After a failed statement, PostgreSQL answers COMMIT with ROLLBACK and no error.
+  if (command !== 'COMMIT') {
+    throw new Error(`expected the command tag COMMIT, received ${command}`);
+  }
+}
+
 /** Returns rows in the API's form: camelCase keys, `YYYY-MM-DD` dates and ISO 8601 instants. */
 export class Database implements OnApplicationShutdown {
   private readonly logger = new Logger(Database.name);
-  private readonly transactionClient = new AsyncLocalStorage<pg.PoolClient>();
+  private readonly transaction = new AsyncLocalStorage<Transaction>();
   private readonly pool: pg.Pool;
 
-  constructor(databaseUrl: string) {
+  constructor(databaseUrl: string, poolConfig: pg.PoolConfig = {}) {
     this.pool = new pg.Pool({
       connectionString: databaseUrl,
       connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
       types: typeParsers,
+      ...poolConfig,
     });
     // An `error` event without a listener ends the process. The pool replaces the connection.
     const logConnectionError = (error: Error): void =>
@@ -34,9 +57,11 @@ export class Database implements OnApplicationShutdown {
   }
 
   async query<Row>(sql: string, values: unknown[] = []): Promise<Row[]> {
-    const client = this.transactionClient.getStore() ?? this.pool;
-    const result = await client.query({ text: sql, values, rowMode: 'array' });
-    const keys = result.fields.map(field => camelCase(field.name));
+    const client = this.transaction.getStore()?.client ?? this.pool;
+    const result = await client
+      .query({ text: sql, values, rowMode: 'array' })
+      .catch(throwDriverError);
+    const keys = result.fields.map(field => getFieldName(field.name));
     // The caller's SQL determines the row type.
     return result.rows.map(row => zipObject(keys, row) as Row);
   }
@@ -61,20 +86,23 @@ export class Database implements OnApplicationShutdown {
   async runInTransaction<Result>(
     operation: () => Promise<Result>,
   ): Promise<Result> {
-    if (this.transactionClient.getStore()) {
+    if (this.transaction.getStore()?.client) {
       return operation();
     }
-    const client = await this.pool.connect();
+    const client = await this.pool.connect().catch(throwDriverError);
     try {
-      await client.query('BEGIN');
-      const result = await this.transactionClient.run(client, operation);
-      await client.query('COMMIT');
+      await client.query('BEGIN').catch(throwDriverError);
+      const result = await this.runWithClient(client, operation);
+      await commitTransaction(client);
+      client.release();
       return result;
     } catch (error) {
-      await client.query('ROLLBACK');
+      // Releasing with an error closes the connection, which also ends its transaction.
+      await client.query('ROLLBACK').then(
+        () => client.release(),
+        rollbackError => client.release(rollbackError),
+      );
       throw error;
-    } finally {
-      client.release();
     }
   }
 
@@ -84,5 +112,17 @@ export class Database implements OnApplicationShutdown {
 
   async onApplicationShutdown(): Promise<void> {
     await this.close();
+  }
+
+  private async runWithClient<Result>(
+    client: pg.PoolClient,
+    operation: () => Promise<Result>,
+  ): Promise<Result> {
+    const transaction: Transaction = { client };
+    try {
+      return await this.transaction.run(transaction, operation);
+    } finally {
+      transaction.client = undefined;
+    }
   }
 }

@@ -10,6 +10,7 @@ import type { ApiError } from '@sorrel/domain';
 import { snakeCase } from 'es-toolkit';
 import type { Response } from 'express';
 import { z } from 'zod';
+import { DatabaseUnavailableError } from '../database/databaseErrors.ts';
 import { ApiException } from './apiException.ts';
 
 /** What Express middleware throws for a bad request, such as an oversized body. */
@@ -41,6 +42,20 @@ function convertExpectedError(error: unknown): ApiError | undefined {
   return data && buildApiError(data.status, data.message);
 }
 
+function convertServerError(error: unknown): ApiError {
+  if (error instanceof DatabaseUnavailableError) {
+    return {
+      statusCode: HttpStatus.SERVICE_UNAVAILABLE,
+      code: 'database_unavailable',
+      message: 'the database did not answer',
+    };
+  }
+  return buildApiError(
+    HttpStatus.INTERNAL_SERVER_ERROR,
+    'the server could not complete the request',
+  );
+}
+
 @Catch()
 export class ErrorFilter implements ExceptionFilter {
   catch(error: unknown, host: ArgumentsHost): void {
@@ -54,12 +69,7 @@ export class ErrorFilter implements ExceptionFilter {
       response.destroy();
       return;
     }
-    const body =
-      expectedError ??
-      buildApiError(
-        HttpStatus.INTERNAL_SERVER_ERROR,
-        'the server could not complete the request',
-      );
+    const body = expectedError ?? convertServerError(error);
     response.status(body.statusCode).json(body);
   }
 }

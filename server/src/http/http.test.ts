@@ -1,4 +1,4 @@
-import { MAX_REQUEST_BODY_BYTES } from '@sorrel/domain';
+import { MAX_SYNC_BODY_BYTES } from '@sorrel/domain';
 import { expect, it } from 'vitest';
 import { startTestServer } from '../../test/testServer.ts';
 
@@ -39,10 +39,13 @@ it('answers malformed JSON with 400', async () => {
   ).toBe(400);
 });
 
-it('answers an oversized body with 413', async () => {
+it.each([
+  ['/auth/email-codes', 100_000],
+  ['/sync', MAX_SYNC_BODY_BYTES],
+])('answers a body for %s above %i bytes with 413', async (path, maxBytes) => {
   const response = await server.api
-    .post('/auth/email-codes')
-    .send({ email: 'a'.repeat(MAX_REQUEST_BODY_BYTES) });
+    .post(path)
+    .send({ text: 'a'.repeat(maxBytes) });
 
   expect(response.status).toBe(413);
 });

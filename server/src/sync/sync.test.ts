@@ -1,6 +1,14 @@
-import { RECORD_SCHEMAS, SYNC_PAGE_SIZE } from '@sorrel/domain';
+import {
+  MAX_EXERCISE_COUNT,
+  MAX_SET_COUNT,
+  MAX_SYNC_CHANGE_COUNT,
+  MAX_SYNC_JSON_LENGTH,
+  RECORD_SCHEMAS,
+  SYNC_PAGE_SIZE,
+} from '@sorrel/domain';
 import {
   buildDiaryEntry,
+  buildFood,
   buildProfile,
   buildTargets,
   buildWaterLog,
@@ -8,7 +16,7 @@ import {
   buildWorkout,
   TEST_DATE,
 } from '@sorrel/domain/test';
-import { camelCase } from 'es-toolkit';
+import { camelCase, range } from 'es-toolkit';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { startTestServer } from '../../test/testServer.ts';
 import { RECORD_TABLES } from './recordData.repository.ts';
@@ -129,6 +137,13 @@ describe('invalid changes', () => {
       'a lone surrogate in a name',
       { type: 'diary_entry', data: { ...buildDiaryEntry(), name: '\ud83e' } },
     ],
+    [
+      'data that PostgreSQL refuses',
+      {
+        type: 'favorite_food',
+        data: { food: { ...buildFood(), sourceRef: '\0' } },
+      },
+    ],
     ['an unknown type', { type: 'constructor' }],
     ['a fractional updatedAt', { updatedAt: 1.5 }],
     [
@@ -145,6 +160,17 @@ describe('invalid changes', () => {
       records: [{ id: 'w1' }],
       rejected: [{ id: 'invalid', reason: expect.any(String) }],
     });
+  });
+});
+
+it('refuses a batch with too many changes', async () => {
+  const changes = range(MAX_SYNC_CHANGE_COUNT + 1).map(() => buildChange());
+
+  const response = await user.api.post('/sync').send({ cursor: 0, changes });
+
+  expect(response.body).toMatchObject({
+    statusCode: 400,
+    message: expect.stringContaining('500'),
   });
 });
 
@@ -173,6 +199,27 @@ describe('pulling', () => {
       [SYNC_PAGE_SIZE, true],
       [1, false],
     ]);
+  });
+
+  it('ends a page of large records at the size limit', async () => {
+    const exercise = { name: 'Squat', sets: Array(MAX_SET_COUNT).fill({}) };
+    const data = buildWorkout({
+      exercises: Array(MAX_EXERCISE_COUNT).fill(exercise),
+    });
+    await user.storeRecords(
+      range(10).map(index => ({ type: 'workout', id: `k${index}`, data })),
+    );
+
+    const { records, hasMore } = await postSync([]);
+
+    expect([records.length, hasMore]).toEqual([
+      Math.floor(MAX_SYNC_JSON_LENGTH / JSON.stringify(data).length),
+      true,
+    ]);
+  });
+
+  it('lowers a cursor that it never issued', async () => {
+    expect((await postSync([buildChange()], { cursor: 1 })).cursor).toBe(0);
   });
 
   it('ignores a cursor from another epoch', async () => {
