@@ -1,0 +1,123 @@
+import { HttpStatus, Injectable } from '@nestjs/common';
+import { type Food, normalizeBarcode } from '@sorrel/domain';
+import { uniqBy } from 'es-toolkit';
+import { ApiException } from '../http/apiException.ts';
+import {
+  type CatalogFood,
+  DEFAULT_LANGUAGE,
+  localizeFood,
+} from './catalogFood.ts';
+import { type CustomFoodRow, FoodsRepository } from './foods.repository.ts';
+import { FoodSearchService } from './search/foodSearch.service.ts';
+import { rankCustomFoods } from './search/rankFoods.ts';
+
+const MAX_RESULT_COUNT = 30;
+
+function convertCustomFood({
+  correctedFoodId: _correctedFoodId,
+  ...details
+}: CustomFoodRow): Food {
+  return {
+    ...details,
+    source: 'user',
+    sourceRef: details.id,
+    publisher: null,
+    searchTerms: [],
+  };
+}
+
+function applyCorrection(
+  food: CatalogFood,
+  customFoods: CustomFoodRow[],
+  language: string,
+): Food {
+  const correction = customFoods.find(
+    customFood => customFood.correctedFoodId === food.id,
+  );
+  return correction
+    ? convertCustomFood(correction)
+    : localizeFood(food, language);
+}
+
+@Injectable()
+export class FoodsService {
+  constructor(
+    private readonly foodsRepository: FoodsRepository,
+    private readonly foodSearchService: FoodSearchService,
+  ) {}
+
+  /** The user's custom foods, then the catalog. A correction replaces the food that it corrects. */
+  async searchFoods(
+    userId: string,
+    query: string,
+    language: string,
+  ): Promise<Food[]> {
+    const terms = await this.foodSearchService.parseQuery(query);
+    if (terms.length === 0) {
+      return [];
+    }
+    const customFoods = await this.foodsRepository.listCustomFoods(userId);
+    const catalogFoods = await this.foodSearchService.searchCatalog(
+      userId,
+      terms,
+      language,
+    );
+    const foods = [
+      ...rankCustomFoods(customFoods.map(convertCustomFood), terms),
+      ...catalogFoods.map(food => applyCorrection(food, customFoods, language)),
+    ];
+    return uniqBy(foods, food => food.id).slice(0, MAX_RESULT_COUNT);
+  }
+
+  /** Official foods and dishes that match every word of `name`, best first. */
+  async searchGenericFoods(
+    name: string,
+    language = DEFAULT_LANGUAGE,
+  ): Promise<Food[]> {
+    const terms = await this.foodSearchService.parseQuery(name);
+    if (terms.length === 0) {
+      return [];
+    }
+    const foods = await this.foodSearchService.searchGenericFoods(
+      terms,
+      language,
+    );
+    return foods
+      .slice(0, MAX_RESULT_COUNT)
+      .map(food => localizeFood(food, language));
+  }
+
+  async listCommonFoods(language: string): Promise<Food[]> {
+    const foods = await this.foodsRepository.listCommonFoods();
+    return foods.map(food => localizeFood(food, language));
+  }
+
+  async getFoodByBarcode(
+    userId: string,
+    code: string,
+    language: string,
+  ): Promise<Food> {
+    const barcode = normalizeBarcode(code);
+    if (!barcode) {
+      throw new ApiException(
+        HttpStatus.BAD_REQUEST,
+        'invalid_barcode',
+        'code must be a GTIN of 8, 12, 13 or 14 digits with a valid check digit',
+      );
+    }
+    const customFoods = await this.foodsRepository.listCustomFoods(userId);
+    const customFood = customFoods.find(food => food.barcode === barcode);
+    if (customFood) {
+      return convertCustomFood(customFood);
+    }
+    const product = await this.foodsRepository.findProduct(barcode);
+    if (!product) {
+      throw new ApiException(
+        HttpStatus.NOT_FOUND,
+        'food_not_found',
+        `no food has barcode ${barcode}`,
+      );
+    }
+    return applyCorrection(product, customFoods, language);
+  }
+}
