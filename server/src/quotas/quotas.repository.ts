@@ -49,6 +49,17 @@ export class QuotasRepository {
     return id;
   }
 
+  async updateExpiry(
+    reservationId: string,
+    now: Date,
+    expiresAt: Date,
+  ): Promise<void> {
+    await this.database.query(
+      'UPDATE quota_reservations SET expires_at = $3 WHERE id = $1 AND expires_at > $2',
+      [reservationId, now, expiresAt],
+    );
+  }
+
   async commitReservation(reservationId: string, now: Date): Promise<boolean> {
     const rows = await this.database.query(
       `UPDATE quota_reservations SET expires_at = NULL

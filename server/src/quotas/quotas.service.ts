@@ -90,6 +90,16 @@ export class QuotasService implements OnModuleInit {
     });
   }
 
+  /** Moves the expiry to `timeoutMs` from now. Has no effect on an expired or committed reservation. */
+  extendReservation(reservationId: string, timeoutMs: number): Promise<void> {
+    const now = this.clock.getNow();
+    return this.quotasRepository.updateExpiry(
+      reservationId,
+      now,
+      addMilliseconds(now, timeoutMs),
+    );
+  }
+
   /** Makes the use permanent. Returns false when the reservation has expired or was released. */
   commitQuota(reservationId: string): Promise<boolean> {
     return this.quotasRepository.commitReservation(

@@ -1,2 +1,57 @@
-export type MealRecognizer = object;
+import {
+  AMOUNT_RANGE,
+  GRAMS_PER_100_RANGE,
+  KCAL_PER_100_RANGE,
+  type NumberRange,
+} from '@sorrel/domain';
+import { z } from 'zod';
+
+const MAX_ITEM_COUNT = 12;
+const MAX_ALTERNATIVE_COUNT = 2;
+const MAX_NAME_LENGTH = 60;
+
+function createIntegerSchema({ min, max }: NumberRange): z.ZodInt {
+  return z.int().min(min).max(max);
+}
+
+/** A model can generate control characters and lone surrogates, which `jsonb` rejects. */
+const foodNameSchema = z
+  .string()
+  .min(1)
+  .max(MAX_NAME_LENGTH)
+  .overwrite(name => name.replace(/[\p{Cc}\p{Cs}\s]+/gu, ' ').trim());
+
+export const recognizedMealSchema = z.object({
+  items: z
+    .array(
+      z.object({
+        name: foodNameSchema,
+        alternatives: z.array(foodNameSchema).max(MAX_ALTERNATIVE_COUNT),
+        grams: createIntegerSchema(AMOUNT_RANGE),
+        confidencePercent: createIntegerSchema({ min: 0, max: 100 }),
+        kcalPer100: createIntegerSchema(KCAL_PER_100_RANGE),
+        proteinPer100: createIntegerSchema(GRAMS_PER_100_RANGE),
+        carbsPer100: createIntegerSchema(GRAMS_PER_100_RANGE),
+        fatPer100: createIntegerSchema(GRAMS_PER_100_RANGE),
+      }),
+    )
+    .max(MAX_ITEM_COUNT),
+});
+
+export type RecognizedItem = z.infer<
+  typeof recognizedMealSchema
+>['items'][number];
+
+export type RecognitionRequest = {
+  jpeg: Buffer;
+  /** The user's note on the meal, or an empty string. */
+  hint: string;
+  signal: AbortSignal;
+};
+
+export type MealRecognizer = {
+  /** Resolves to no items when the photo shows no food, and rejects when `signal` aborts. */
+  recognizeMeal: (request: RecognitionRequest) => Promise<RecognizedItem[]>;
+};
+
 export const MEAL_RECOGNIZER = Symbol('MealRecognizer');

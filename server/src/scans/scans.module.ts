@@ -1,4 +1,22 @@
 import { Module } from '@nestjs/common';
+import { FoodsModule } from '../foods/foods.module.ts';
+import { JobsModule } from '../jobs/jobs.module.ts';
+import { QuotasModule } from '../quotas/quotas.module.ts';
+import { RateLimitsModule } from '../rateLimits/rateLimits.module.ts';
+import { GroundingService } from './grounding/grounding.service.ts';
+import { RecognitionService } from './recognition.service.ts';
+import { ScansController } from './scans.controller.ts';
+import { ScansRepository } from './scans.repository.ts';
+import { ScansService } from './scans.service.ts';
 
-@Module({})
+@Module({
+  imports: [FoodsModule, JobsModule, QuotasModule, RateLimitsModule],
+  controllers: [ScansController],
+  providers: [
+    GroundingService,
+    RecognitionService,
+    ScansService,
+    ScansRepository,
+  ],
+})
 export class ScansModule {}
