@@ -6,9 +6,11 @@ import {
   DAYS_PER_WEEK,
   type LocalDate,
 } from '../dates/localDate.ts';
+import type { Goal } from '../profile/profile.ts';
 import { removeOutliers } from './removeOutliers.ts';
 import type { DatedWeight } from './weightEntry.ts';
 
+const MIN_CHANGE_KG_PER_WEEK = 0.05;
 const RECENT_DAY_COUNT = 28;
 /** How far back the rate looks when recent entries are too few. */
 export const MAX_RATE_DAY_COUNT = 90;
@@ -67,4 +69,12 @@ export function calculateWeightRate(
       end: today,
     });
   return rate && rate.endPoint.date >= recentStart ? rate : null;
+}
+
+/** The goal that `kgPerWeek` serves. */
+export function getRateDirection(kgPerWeek: number): Goal {
+  if (Math.abs(kgPerWeek) < MIN_CHANGE_KG_PER_WEEK) {
+    return 'keep';
+  }
+  return kgPerWeek < 0 ? 'lose' : 'gain';
 }
