@@ -8,3 +8,10 @@ export async function getAccount(
   const response = await api.get('/me', { signal });
   return accountSchema.parse(response.data);
 }
+
+export async function deleteAccount(
+  api: ApiClient,
+  signal?: AbortSignal,
+): Promise<void> {
+  await api.delete('/me', { signal });
+}

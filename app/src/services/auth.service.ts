@@ -28,3 +28,10 @@ export async function revokeSession(
 ): Promise<void> {
   await api.delete('/auth/sessions/current', { signal });
 }
+
+export async function revokeOtherSessions(
+  api: ApiClient,
+  signal?: AbortSignal,
+): Promise<void> {
+  await api.delete('/auth/sessions/others', { signal });
+}

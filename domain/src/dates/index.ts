@@ -1,2 +1,3 @@
 export * from './localDate.ts';
+export * from './searchTimeZones.ts';
 export * from './timeZone.ts';

@@ -12,7 +12,7 @@ import {
 } from './targets.ts';
 
 export const KCAL_PER_KG = 7700;
-const PROTEIN_G_PER_KG = 1.8;
+export const PROTEIN_G_PER_KG = 1.8;
 const FAT_ENERGY_RATIO = 0.25;
 const MIN_BMI_FOR_WEIGHT_LOSS = 18.5;
 const ACTIVITY_FACTORS: Record<ActivityLevel, number> = {

@@ -1,5 +1,6 @@
 export * from './calculateTargets.ts';
 export * from './dailyTarget.ts';
 export * from './nutrients.ts';
+export * from './recalculateTargets.ts';
 export * from './summarizeDay.ts';
 export * from './targets.ts';

@@ -1,1 +1,2 @@
-export {};
+export * from './passkey.ts';
+export * from './webAuthn.ts';

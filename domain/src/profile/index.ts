@@ -1,1 +1,2 @@
+export * from './applyProfileChanges.ts';
 export * from './profile.ts';

@@ -16,7 +16,7 @@ import {
   sessionRequestSchema,
   sessionSchema,
 } from '@sorrel/domain';
-import { Public, SessionId } from './auth.decorators.ts';
+import { Public, SessionId, UserId } from './auth.decorators.ts';
 import { EmailCodesService } from './emailCodes.service.ts';
 import { SessionsService } from './sessions.service.ts';
 import { SignInService } from './signIn.service.ts';
@@ -52,5 +52,14 @@ export class AuthController {
   @HttpCode(HttpStatus.NO_CONTENT)
   revokeSession(@SessionId() sessionId: string): Promise<void> {
     return this.sessionsService.revokeSession(sessionId);
+  }
+
+  @Delete('sessions/others')
+  @HttpCode(HttpStatus.NO_CONTENT)
+  revokeOtherSessions(
+    @UserId() userId: string,
+    @SessionId() sessionId: string,
+  ): Promise<void> {
+    return this.sessionsService.revokeOtherSessions({ id: sessionId, userId });
   }
 }

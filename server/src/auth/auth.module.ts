@@ -3,6 +3,7 @@ import { APP_GUARD } from '@nestjs/core';
 import { JobsModule } from '../jobs/jobs.module.ts';
 import { MailModule } from '../mail/mail.module.ts';
 import { RateLimitsModule } from '../rateLimits/rateLimits.module.ts';
+import { SyncModule } from '../sync/sync.module.ts';
 import { UsersModule } from '../users/users.module.ts';
 import { AuthController } from './auth.controller.ts';
 import { AuthGuard } from './auth.guard.ts';
@@ -13,7 +14,7 @@ import { SessionsService } from './sessions.service.ts';
 import { SignInService } from './signIn.service.ts';
 
 @Module({
-  imports: [JobsModule, MailModule, RateLimitsModule, UsersModule],
+  imports: [JobsModule, MailModule, RateLimitsModule, SyncModule, UsersModule],
   controllers: [AuthController],
   providers: [
     EmailCodesService,

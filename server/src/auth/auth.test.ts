@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { startTestServer } from '../../test/testServer.ts';
+import { SignInService } from './signIn.service.ts';
 
 const server = await startTestServer();
 let email;
@@ -141,6 +142,24 @@ describe('sessions', () => {
     await user.api.delete('/auth/sessions/current');
 
     expect((await user.api.get('/me')).status).toBe(401);
+  });
+
+  it('revokes every session of the user except the current one', async () => {
+    const user = await server.createUser();
+    await server.app.get(SignInService).createSession(user.email);
+
+    await user.api.delete('/auth/sessions/others');
+
+    expect((await user.api.get('/me/export')).body.sessions).toHaveLength(1);
+  });
+
+  it('leaves other users signed in when revoking other sessions', async () => {
+    const user = await server.createUser();
+    const otherUser = await server.createUser();
+
+    await user.api.delete('/auth/sessions/others');
+
+    expect((await otherUser.api.get('/me')).status).toBe(200);
   });
 
   it('stores the SHA-256 hash of a token', async () => {

@@ -29,4 +29,17 @@ export class SessionsRepository {
       sessionId,
     ]);
   }
+
+  async deleteOtherSessions({ id, userId }: StoredSession): Promise<void> {
+    await this.database.query(
+      'DELETE FROM sessions WHERE user_id = $1 AND id <> $2',
+      [userId, id],
+    );
+  }
+
+  async deleteAllSessions(userId: string): Promise<void> {
+    await this.database.query('DELETE FROM sessions WHERE user_id = $1', [
+      userId,
+    ]);
+  }
 }

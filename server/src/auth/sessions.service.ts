@@ -32,4 +32,12 @@ export class SessionsService {
   revokeSession(sessionId: string): Promise<void> {
     return this.sessionsRepository.deleteSession(sessionId);
   }
+
+  revokeOtherSessions(currentSession: StoredSession): Promise<void> {
+    return this.sessionsRepository.deleteOtherSessions(currentSession);
+  }
+
+  revokeAllSessions(userId: string): Promise<void> {
+    return this.sessionsRepository.deleteAllSessions(userId);
+  }
 }

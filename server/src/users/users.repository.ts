@@ -44,4 +44,27 @@ export class UsersRepository {
       [userId],
     );
   }
+
+  async findUserId(email: string): Promise<string | undefined> {
+    const user = await this.database.queryOptional<{ id: string }>(
+      'SELECT id FROM users WHERE email = $1',
+      [email],
+    );
+    return user?.id;
+  }
+
+  /** Also frees the address, so that signing up with it creates a new account. */
+  async markUserDeleted(userId: string, now: Date): Promise<void> {
+    await this.database.query(
+      'UPDATE users SET email = NULL, deleted_requested_at = $2 WHERE id = $1',
+      [userId, now],
+    );
+  }
+
+  /** Every table with user data cascades from `users`. */
+  async purgeDeletedUsers(): Promise<void> {
+    await this.database.query(
+      'DELETE FROM users WHERE deleted_requested_at IS NOT NULL',
+    );
+  }
 }

@@ -13,6 +13,7 @@ import { useApi } from '../../context/SessionContext';
 import { useToast } from '../../context/ToastContext';
 import { getErrorText } from '../../helpers/errorText.helper';
 import { createSession, requestEmailCode } from '../../services/auth.service';
+import { IS_PASSKEY_OFFER_PENDING } from '../../storage/passkeySettings';
 import type { SignInScreenProps } from '../../types/routes/start.type';
 
 const RESEND_DELAY_SECONDS = 30;
@@ -42,7 +43,7 @@ export function CodeEntryScreen({
   const { t } = useTranslation();
   const api = useApi();
   const showToast = useToast();
-  const { sessionManager } = useAppRuntime();
+  const { sessionManager, deviceSettings } = useAppRuntime();
   const { remainingSeconds, restartCountdown } =
     useCountdown(RESEND_DELAY_SECONDS);
   const [code, setCode] = useState('');
@@ -52,6 +53,7 @@ export function CodeEntryScreen({
       sessionManager.signIn(
         await createSession(api, { email, code: enteredCode }),
       ),
+    onSuccess: () => deviceSettings.setValue(IS_PASSKEY_OFFER_PENDING, true),
   });
   const codeRequest = useMutation({
     mutationFn: () => requestEmailCode(api, email),

@@ -1,0 +1,58 @@
+import {
+  applyProfileChanges,
+  type Profile,
+  recalculateTargets,
+  type Targets,
+} from '@sorrel/domain';
+import { isEqual, omit } from 'es-toolkit';
+import { useState } from 'react';
+import { useProfile } from '../../context/ProfileContext';
+import { useToday } from '../useClock';
+import { useTargets } from '../useDaySummaries';
+import { useLatestWeightKg } from './useLatestWeightKg';
+
+export type ProfileDraft = {
+  profile: Profile;
+  weightKg?: number;
+  isDirty: boolean;
+  /** The goal `lose` was replaced because of the BMI limit. */
+  isLossRefused: boolean;
+  currentTargets: Targets;
+  /** Set when the edits lead to other targets than the current ones. */
+  newTargets: Targets | null;
+  updateProfile: (changes: Partial<Profile>) => void;
+};
+
+const FIELDS_WITHOUT_EFFECT_ON_TARGETS = [
+  'displayName',
+  'goalWeightKg',
+] as const;
+
+/** Holds only the edited fields, so that saving keeps what another device has changed meanwhile. */
+export function useProfileDraft(): ProfileDraft {
+  const storedProfile = useProfile();
+  const today = useToday();
+  const currentTargets = useTargets(today);
+  const weightKg = useLatestWeightKg();
+  const [changes, setChanges] = useState<Partial<Profile>>({});
+
+  const profile = applyProfileChanges(storedProfile, changes, weightKg);
+  const affectsTargets = !isEqual(
+    omit(profile, FIELDS_WITHOUT_EFFECT_ON_TARGETS),
+    omit(storedProfile, FIELDS_WITHOUT_EFFECT_ON_TARGETS),
+  );
+
+  return {
+    profile,
+    weightKg,
+    isDirty: !isEqual(profile, storedProfile),
+    isLossRefused: profile.goal !== (changes.goal ?? storedProfile.goal),
+    currentTargets,
+    newTargets:
+      affectsTargets && weightKg !== undefined
+        ? recalculateTargets(currentTargets, { ...profile, weightKg }, today)
+        : null,
+    updateProfile: newChanges =>
+      setChanges(previousChanges => ({ ...previousChanges, ...newChanges })),
+  };
+}
