@@ -1,6 +1,9 @@
 import {
+  createSets,
+  createWorkoutExercise,
   diaryEntrySchema,
   foodSchema,
+  getCatalogExercise,
   profileSchema,
   targetsSchema,
   waterLogSchema,
@@ -103,4 +106,12 @@ export function buildWorkout(overrides = {}) {
     origin: 'manual',
     ...overrides,
   });
+}
+
+/** A catalog exercise with one set for each of `setValues`. */
+export function buildWorkoutExercise(exerciseId, setValues) {
+  return createWorkoutExercise(
+    getCatalogExercise(exerciseId),
+    setValues.flatMap(values => createSets(1, values)),
+  );
 }

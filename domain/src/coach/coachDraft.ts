@@ -1,7 +1,7 @@
 import { uniq } from 'es-toolkit';
 import { z } from 'zod';
-import { createPlannedWorkout } from '../training/workoutTransitions.ts';
 import { getCatalogExercise } from '../training/catalog/index.ts';
+import { createPlannedWorkout } from '../training/workoutTransitions.ts';
 import {
   type CoachContext,
   type CoachDraft,
@@ -21,13 +21,31 @@ export type CoachTask = CoachCandidates & {
   exerciseCount: number;
 };
 
+type CoachAnswer = { exerciseIds: string[]; reason: string };
+
+/** Keeps the prompt within a small model's context. */
+const MAX_CANDIDATE_COUNT = 48;
+
 export function createCoachTask(context: CoachContext): CoachTask {
   const candidates = selectCoachCandidates(context);
   return {
-    ...candidates,
+    exercises: candidates.exercises.slice(0, MAX_CANDIDATE_COUNT),
+    restingGroups: candidates.restingGroups,
     request: context.request,
     exerciseCount: buildMainBlock(candidates.exercises, context).length,
   };
+}
+
+export function createCoachAnswerSchema({
+  exercises,
+}: CoachTask): z.ZodType<CoachAnswer> {
+  return z.object({
+    exerciseIds: z
+      .array(z.enum(exercises.map(({ id }) => id)))
+      .min(1)
+      .max(exercises.length),
+    reason: coachReasonSchema,
+  });
 }
 
 /**
@@ -39,12 +57,7 @@ export function buildCoachDraft(
   task: CoachTask,
   answer: unknown,
 ): CoachDraft {
-  const { data: selection } = z
-    .object({
-      exerciseIds: z.array(z.enum(task.exercises.map(({ id }) => id))).min(1),
-      reason: coachReasonSchema,
-    })
-    .safeParse(answer);
+  const { data: selection } = createCoachAnswerSchema(task).safeParse(answer);
   const selectedExercises =
     selection?.exerciseIds.map(getCatalogExercise) ?? [];
   const exercises = buildSessionExercises(

@@ -1,4 +1,3 @@
-import { roundTo } from '../units/roundTo.ts';
 import type { CatalogExercise } from '../training/exercise.ts';
 import { findCatalogExercise } from '../training/exerciseFinder.ts';
 import {
@@ -6,6 +5,7 @@ import {
   findBestSet,
 } from '../training/personalRecords.ts';
 import { SET_FIELD_RANGES } from '../training/workout.ts';
+import { roundTo } from '../units/roundTo.ts';
 import { convertFromMetric, convertToMetric } from '../units/units.ts';
 import type { CoachContext } from './coach.ts';
 

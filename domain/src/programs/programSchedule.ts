@@ -28,6 +28,22 @@ export function getSlotDate(
   return addDays(startDate, (week - 1) * DAYS_PER_WEEK + day - 1);
 }
 
+export function buildProgramWorkout(
+  program: ProgramRecord,
+  programDay: ProgramDay,
+  startDate: LocalDate,
+): Workout {
+  return {
+    ...createPlannedWorkout(
+      programDay.template,
+      getSlotDate(startDate, programDay),
+    ),
+    durationMin: programDay.template.durationMin,
+    programId: program.id,
+    origin: 'program',
+  };
+}
+
 function buildSessionWrite(
   program: ProgramRecord,
   programDay: ProgramDay,
@@ -36,15 +52,7 @@ function buildSessionWrite(
   return {
     type: 'workout',
     id: getProgramWorkoutId(program, programDay),
-    data: {
-      ...createPlannedWorkout(
-        programDay.template,
-        getSlotDate(startDate, programDay),
-      ),
-      durationMin: programDay.template.durationMin,
-      programId: program.id,
-      origin: 'program',
-    },
+    data: buildProgramWorkout(program, programDay, startDate),
   };
 }
 

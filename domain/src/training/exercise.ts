@@ -121,3 +121,18 @@ export function listMuscleGroups(
     muscles.some(muscle => GROUPS_BY_MUSCLE[muscle] === group),
   );
 }
+
+const CONTINUOUS_PATTERNS: MovementPattern[] = [
+  'steady_cardio',
+  'sport',
+  'flow',
+];
+
+/** True for an activity such as running, whose sets are entered in minutes instead of seconds. */
+export function isContinuousExercise(
+  exercise: Exercise | CatalogExercise,
+): boolean {
+  return 'pattern' in exercise
+    ? CONTINUOUS_PATTERNS.includes(exercise.pattern)
+    : exercise.category === 'cardio';
+}

@@ -5,6 +5,8 @@ export * from './exercise.ts';
 export * from './exerciseFinder.ts';
 export * from './personalRecords.ts';
 export * from './searchExercises.ts';
+export * from './setEdits.ts';
+export * from './weeklyTotals.ts';
 export * from './workout.ts';
 export * from './workoutEstimates.ts';
 export * from './workoutSets.ts';

@@ -16,6 +16,9 @@ export type PersonalRecord = {
   set: WorkoutSet;
 };
 
+/** Absorbs unit conversion: 60 kg retyped as 132.28 lb is no record. */
+const RECORD_TOLERANCE = 0.01;
+
 /** Epley's ratio of the one-rep maximum to the load that can be lifted `reps` times. */
 export function calculateOneRepMaxRatio(reps: number): number {
   return reps === 1 ? 1 : 1 + reps / 30;
@@ -66,7 +69,8 @@ export function findNewRecord(
 ): PersonalRecord | undefined {
   return listPersonalRecords(sets).find(({ metric, value }) =>
     previousRecords.some(
-      previous => previous.metric === metric && value > previous.value,
+      previous =>
+        previous.metric === metric && value > previous.value + RECORD_TOLERANCE,
     ),
   );
 }

@@ -36,6 +36,12 @@ function listQueryTerms(query: string): string[] {
     .map(term => (term.length > 2 ? term.replace(/e?s$/, '') : term));
 }
 
+/** Distinguishes "run" in "Running" from "run" in "Crunch". */
+function hasWordPrefixes(name: string, terms: string[]): boolean {
+  const words = name.split(' ').map(normalizeText);
+  return terms.every(term => words.some(word => word.startsWith(term)));
+}
+
 function matchesFilters(
   exercise: Exercise,
   { category, muscleGroup, equipment }: ExerciseFilters,
@@ -80,6 +86,7 @@ export function searchExercises(
   );
   return sortBy(matches, [
     ({ name }) => (listQueryTerms(name).join('') === terms.join('') ? 0 : 1),
+    ({ name }) => (hasWordPrefixes(name, terms) ? 0 : 1),
     ({ name }) => (hasAllTerms([name]) ? 0 : 1),
   ]);
 }

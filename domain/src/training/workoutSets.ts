@@ -90,14 +90,20 @@ export function markAllSets(
   }));
 }
 
-/** Removes the sets that are not done, and the exercises left without a set. */
-export function filterDoneSets(
+/** A set can be completed once it has reps or a time; its load is optional. */
+export function hasSetResult({ reps, seconds }: WorkoutSet): boolean {
+  return reps !== null || seconds !== null;
+}
+
+/** Keeps the sets that satisfy `predicate`, and removes the exercises left without a set. */
+export function filterSets(
   exercises: readonly WorkoutExercise[],
+  predicate: (set: WorkoutSet) => boolean,
 ): WorkoutExercise[] {
   return exercises
     .map(exercise => ({
       ...exercise,
-      sets: exercise.sets.filter(set => set.isDone),
+      sets: exercise.sets.filter(predicate),
     }))
     .filter(exercise => exercise.sets.length > 0);
 }

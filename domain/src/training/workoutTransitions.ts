@@ -58,20 +58,13 @@ export function discardWorkout(workout: Workout): Workout | null {
   };
 }
 
-export function finishWorkout(
-  workout: Workout,
-  result: Pick<Workout, 'exercises' | 'durationMin' | 'kcalBurned'>,
-  nowMs: number,
-): Workout {
+export function finishWorkout(workout: Workout, startedAtMs: number): Workout {
   return {
     ...workout,
-    ...result,
     state: 'done',
-    exercises: markAllSets(result.exercises, { isDone: true }),
+    exercises: markAllSets(workout.exercises, { isDone: true }),
     plannedDate: null,
-    startedAt:
-      workout.startedAt ??
-      new Date(nowMs - result.durationMin * millisecondsInMinute).toISOString(),
+    startedAt: new Date(startedAtMs).toISOString(),
   };
 }
 

@@ -1,0 +1,46 @@
+import { takeWhile } from 'es-toolkit';
+import type { SetField, WorkoutSet } from './workout.ts';
+import { createSets } from './workoutSets.ts';
+
+/** The set at `index`, and the unfinished sets directly after it that have the same `field` value. */
+export function listLinkedSetIndexes(
+  sets: readonly WorkoutSet[],
+  index: number,
+  field: SetField,
+): number[] {
+  const editedSet = sets[index];
+  if (!editedSet || editedSet.isDone) {
+    return [index];
+  }
+  return takeWhile(
+    sets.slice(index),
+    set =>
+      !set.isDone &&
+      set.isWarmUp === editedSet.isWarmUp &&
+      set[field] === editedSet[field],
+  ).map((_, offset) => index + offset);
+}
+
+export function patchSets(
+  sets: readonly WorkoutSet[],
+  indexes: readonly number[],
+  patch: Partial<WorkoutSet>,
+): WorkoutSet[] {
+  return sets.map((set, index) =>
+    indexes.includes(index) ? { ...set, ...patch } : set,
+  );
+}
+
+/** Adds a working set with the values of the last set. */
+export function appendSet(sets: readonly WorkoutSet[]): WorkoutSet[] {
+  return [
+    ...sets,
+    ...createSets(1, { ...sets.at(-1), isDone: false, isWarmUp: false }),
+  ];
+}
+
+/** The 1-based number of each working set, and `null` for each warm-up set. */
+export function listSetNumbers(sets: readonly WorkoutSet[]): (number | null)[] {
+  let workingSetCount = 0;
+  return sets.map(set => (set.isWarmUp ? null : ++workingSetCount));
+}

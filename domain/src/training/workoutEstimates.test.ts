@@ -1,0 +1,29 @@
+import { expect, it } from 'vitest';
+import { buildWorkoutExercise } from '../../test/builders.ts';
+import { findCatalogExercise } from './exerciseFinder.ts';
+import {
+  calculateAverageMet,
+  estimateDurationSeconds,
+  estimateKcalBurned,
+} from './workoutEstimates.ts';
+
+it('suggests kcal net of the resting rate', () => {
+  expect(estimateKcalBurned(8.5, 80, 30)).toBe(300);
+});
+
+it('adds set-up, work and rest time', () => {
+  expect(
+    estimateDurationSeconds([
+      buildWorkoutExercise('push-up', [{ reps: 10 }, { reps: 5 }]),
+    ]),
+  ).toBe(20 + 60 + 180);
+});
+
+it('weights the average MET by duration', () => {
+  const exercises = [
+    buildWorkoutExercise('running', [{ seconds: 580 }]),
+    buildWorkoutExercise('walking', [{ seconds: 2380 }]),
+  ];
+
+  expect(calculateAverageMet(exercises, findCatalogExercise)).toBe(4.5);
+});
