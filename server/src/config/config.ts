@@ -5,7 +5,7 @@ export const databaseConfigSchema = z.object({
 });
 
 export const configSchema = databaseConfigSchema.extend({
-  DATABASE_POOL_SIZE: z.coerce.number().int().min(2).default(10),
+  DATABASE_POOL_SIZE: z.coerce.number().int().min(5).default(10),
   PUBLIC_URL: z.url({ protocol: /^https?$/ }),
   SMTP_URL: z.url({ protocol: /^smtps?$/ }),
   MAIL_FROM: z.string().includes('@'),
