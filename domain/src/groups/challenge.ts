@@ -1,7 +1,9 @@
 import { z } from 'zod';
 import {
+  addDays,
   countDaysBetween,
   type DateRange,
+  DAYS_PER_WEEK,
   type LocalDate,
 } from '../dates/localDate.ts';
 import { localDateSchema } from '../validation/schemas.ts';
@@ -12,6 +14,7 @@ export const MAX_CHALLENGE_DAY_COUNT = 100;
 /** The limit on a group's upcoming and active challenges together. */
 export const MAX_OPEN_CHALLENGE_COUNT = 10;
 const MAX_TARGET_WORKOUTS_PER_DAY = 2;
+const SUGGESTED_WEEKLY_COUNTS = { workouts: 3, log_days: 5, water_days: 5 };
 
 const REQUIRED_SHARE_FLAGS: Partial<Record<ChallengeType, ShareFlagName>> = {
   workouts: 'workouts',
@@ -98,4 +101,23 @@ export function findMissingShareFlag(
 ): ShareFlagName | undefined {
   const flagName = REQUIRED_SHARE_FLAGS[type];
   return flagName && !shareFlags[flagName] ? flagName : undefined;
+}
+
+export function suggestChallengeTarget(
+  type: ChallengeType,
+  range: DateRange,
+): number {
+  return Math.ceil(
+    (countChallengeDays(range) * SUGGESTED_WEEKLY_COUNTS[type]) / DAYS_PER_WEEK,
+  );
+}
+
+/** Returns `dayCount` days from `start`, extended to `today` when they would end earlier. */
+export function createChallengeRange(
+  start: LocalDate,
+  dayCount: number,
+  today: LocalDate,
+): DateRange {
+  const end = addDays(start, dayCount - 1);
+  return { start, end: end > today ? end : today };
 }

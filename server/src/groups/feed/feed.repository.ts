@@ -1,10 +1,11 @@
 import { Injectable } from '@nestjs/common';
-import type {
-  FeedItem,
-  FeedPosition,
-  ReactionSummary,
-  ReactionType,
-  ReportReason,
+import {
+  type FeedItem,
+  type FeedPosition,
+  REACTION_TYPES,
+  type ReactionSummary,
+  type ReactionType,
+  type ReportReason,
 } from '@sorrel/domain';
 import { Database } from '../../database/database.ts';
 
@@ -99,8 +100,8 @@ export class FeedRepository {
        FROM group_reactions
        WHERE group_id = $1 AND item_id = ANY($2) AND user_id = ANY($3)
        GROUP BY item_id, type
-       ORDER BY type`,
-      [groupId, itemIds, userIds, viewerId],
+       ORDER BY array_position($5, type)`,
+      [groupId, itemIds, userIds, viewerId, REACTION_TYPES],
     );
   }
 

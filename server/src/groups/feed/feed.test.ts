@@ -113,8 +113,8 @@ describe('reactions', () => {
     await member.api.put(`${postPath}/reactions/clap`);
 
     expect((await listFeedItems(owner, path))[0].reactions).toEqual([
-      { type: 'clap', count: 1, hasReacted: false },
       { type: 'fire', count: 2, hasReacted: true },
+      { type: 'clap', count: 1, hasReacted: false },
     ]);
   });
 

@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import type { PostDraft } from '../../../hooks/groups/usePostDraft';
+import { TextField } from '../../forms/TextField';
+import { IconButton } from '../../IconButton';
+import { Row } from '../../layout/Stack';
+
+const COUNTER_THRESHOLD = 20;
+
+export function PostComposer({ draft }: { draft: PostDraft }): ReactNode {
+  const { t } = useTranslation();
+  const { text, remainingLength, canSend, setText, sendPost } = draft;
+  const isTooLong = remainingLength < 0;
+  const hasCounter = !isTooLong && remainingLength <= COUNTER_THRESHOLD;
+
+  return (
+    <Row gap={10} align="flex-start">
+      <TextField
+        label={t('groups.feed.placeholder')}
+        placeholder={t('groups.feed.placeholder')}
+        isLabelHidden
+        value={text}
+        onChangeText={setText}
+        unitLabel={hasCounter ? String(remainingLength) : undefined}
+        error={
+          isTooLong
+            ? t('groups.feed.tooLong', { count: -remainingLength })
+            : undefined
+        }
+        enterKeyHint="send"
+        onSubmitEditing={sendPost}
+        containerStyle={styles.field}
+      />
+      <IconButton
+        icon="send"
+        variant="primary"
+        size={50}
+        label={t('groups.feed.send')}
+        isDisabled={!canSend}
+        onPress={sendPost}
+      />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { flex: 1 },
+});
