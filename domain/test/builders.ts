@@ -1,3 +1,4 @@
+import { customFoodSchema } from '../src/customFoods/customFood.ts';
 import {
   createSets,
   createWorkoutExercise,
@@ -10,6 +11,7 @@ import {
   weightEntrySchema,
   workoutSchema,
 } from '../src/index.ts';
+import { recipeSchema } from '../src/recipes/recipe.ts';
 
 /** A Friday. */
 export const TEST_DATE = '2027-01-08';
@@ -73,6 +75,24 @@ export function buildDiaryEntry(overrides = {}) {
     per100: buildFood(),
     origin: 'search',
     createdAt: TEST_INSTANT,
+    ...overrides,
+  });
+}
+
+export function buildCustomFood(overrides = {}) {
+  return customFoodSchema.parse({
+    ...buildFood(),
+    name: 'Granola',
+    ...overrides,
+  });
+}
+
+export function buildRecipe(overrides = {}) {
+  return recipeSchema.parse({
+    name: 'Porridge',
+    servings: 2,
+    ingredients: [{ ...buildFood(), foodId: 'f1', grams: 100 }],
+    steps: [],
     ...overrides,
   });
 }

@@ -1,5 +1,9 @@
 import { expect, it } from 'vitest';
-import { normalizeBarcode } from './barcode.ts';
+import {
+  formatBarcode,
+  normalizeBarcode,
+  normalizeTypedBarcode,
+} from './barcode.ts';
 
 it.each(['036000291452', '0036000291452', '0 36000 29145 2'])(
   'normalizes %j to one GTIN-14',
@@ -28,3 +32,14 @@ it('rejects a wrong check digit', () => {
 it('rejects another format even when it holds a valid number', () => {
   expect(normalizeBarcode('036000291452', 'other')).toBeNull();
 });
+
+it('expands a typed UPC-E code', () => {
+  expect(normalizeTypedBarcode('04252614')).toBe('00042100005264');
+});
+
+it.each(['96385074', '036000291452', '4006381333931'])(
+  'formats %s as it is printed',
+  code => {
+    expect(formatBarcode(normalizeBarcode(code))).toBe(code);
+  },
+);

@@ -46,6 +46,19 @@ export function normalizeBarcode(
   return hasValidCheckDigit(gtin) ? gtin : null;
 }
 
+/** Eight typed digits are an EAN-8 when their check digit fits that, and otherwise a UPC-E. */
+export function normalizeTypedBarcode(input: string): string | null {
+  return (
+    normalizeBarcode(input) ??
+    (/^\s*[01]/.test(input) ? normalizeBarcode(input, 'upc-e') : null)
+  );
+}
+
+/** A GTIN-14 without its padding, as printed on the pack. */
+export function formatBarcode(gtin: string): string {
+  return gtin.replace(/^(0{6}|0{1,2})/, '');
+}
+
 export const barcodeSchema = z
   .string()
   .refine(

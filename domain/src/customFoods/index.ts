@@ -1,1 +1,2 @@
 export * from './customFood.ts';
+export * from './userFood.ts';

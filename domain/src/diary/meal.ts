@@ -15,3 +15,8 @@ export function getMealForTime(time: LocalTime): Meal {
       ?.meal ?? 'snacks'
   );
 }
+
+/** The main meal that is under way or next; snacks once dinner is over. */
+export function getComingMeal(time: LocalTime): Meal {
+  return MEAL_INTERVALS.find(({ end }) => time < end)?.meal ?? 'snacks';
+}

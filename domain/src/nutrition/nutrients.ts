@@ -54,6 +54,10 @@ export function scaleNutrients(
   };
 }
 
+export function roundNutrients(nutrients: Nutrients): Nutrients {
+  return scaleNutrients(nutrients, 1);
+}
+
 /** `amount` is in the unit that `per100` refers to, g or ml. */
 export function calculateNutrients(
   per100: z.input<typeof nutrientsPer100Schema>,

@@ -1,1 +1,2 @@
 export * from './recipe.ts';
+export * from './recipeFood.ts';

@@ -1,0 +1,8 @@
+export type ConfidenceLevel = 'high' | 'medium' | 'low';
+
+export function getConfidenceLevel(confidence: number): ConfidenceLevel {
+  if (confidence >= 0.8) {
+    return 'high';
+  }
+  return confidence >= 0.5 ? 'medium' : 'low';
+}
