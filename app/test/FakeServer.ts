@@ -53,6 +53,7 @@ export class FakeServer {
     this.handlers = {
       'POST /sync': ({ body }) => acknowledgeChanges(body),
       'GET /me': () => buildAccount(),
+      'GET /foods/common': () => [],
       ...handlers,
     };
   }

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import type { PreviewDependencies } from '../preview/createPreviewDependencies';
 import { AccountSection } from './AccountSection';
+import { BarcodeSection } from './BarcodeSection';
 import { BillingSection } from './BillingSection';
 import { CoachSection } from './CoachSection';
 import { DeviceSection } from './DeviceSection';
@@ -18,6 +19,7 @@ export function Panel({
     <>
       <AccountSection />
       <DeviceSection {...dependencies} />
+      <BarcodeSection {...dependencies} />
       <PhotoScanSection {...dependencies} />
       <CoachSection />
       <BillingSection {...dependencies} />

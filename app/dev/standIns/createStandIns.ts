@@ -3,6 +3,7 @@ import { subscribeToResume } from '../../src/native/appState';
 import { createSystemClock } from '../../src/native/clock';
 import type { AppDependencies } from '../../src/types/dependencies.type';
 import { AdjustableClock } from './AdjustableClock';
+import { FakeBarcodeScanner } from './FakeBarcodeScanner';
 import { FakeBillingClient } from './FakeBillingClient';
 import { FakeConnectivity } from './FakeConnectivity';
 import { FakeHealthConnectClient } from './FakeHealthConnectClient';
@@ -16,6 +17,7 @@ export type StandIns = Pick<
   AppDependencies,
   'haptics' | 'subscribeToResume'
 > & {
+  barcodeScanner: FakeBarcodeScanner;
   billing: FakeBillingClient;
   clock: AdjustableClock;
   connectivity: FakeConnectivity;
@@ -31,6 +33,7 @@ export type StandIns = Pick<
 export function createStandIns(timeZone: string): StandIns {
   return {
     subscribeToResume,
+    barcodeScanner: new FakeBarcodeScanner(),
     billing: new FakeBillingClient(),
     clock: new AdjustableClock(createSystemClock(() => timeZone)),
     connectivity: new FakeConnectivity(),

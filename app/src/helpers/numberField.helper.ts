@@ -29,7 +29,7 @@ export type NumberField = {
 };
 
 /** The limits are rounded inward, so that both displayed values are accepted. */
-function formatRangeMessage(
+export function formatRangeMessage(
   { quantity, range }: NumberFieldOptions,
   formatter: QuantityFormatter,
   t: TFunction,

@@ -5,6 +5,7 @@ import { getLocales, getTimeZone } from 'react-native-localize';
 import { z } from 'zod';
 import type { AppDependencies } from '../types/dependencies.type';
 import { subscribeToResume } from './appState';
+import { visionCameraScanner } from './barcodeScanner';
 import { createBillingClient } from './billing';
 import { createSystemClock } from './clock';
 import { createNetInfoConnectivity } from './connectivity';
@@ -26,6 +27,7 @@ export function createNativeDependencies(): AppDependencies {
     getLocale: () => getLocales()[0]?.languageTag ?? 'en-GB',
     openDatabase: openSqliteDatabase,
     subscribeToResume,
+    barcodeScanner: visionCameraScanner,
     billing: createBillingClient(),
     clock: createSystemClock(getTimeZone),
     connectivity: createNetInfoConnectivity(),

@@ -3,6 +3,7 @@ import {
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
 import { getFocusedRouteNameFromRoute } from '@react-navigation/native';
+import type { LocalDate } from '@sorrel/domain';
 import { type ReactNode, useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -15,6 +16,7 @@ import {
 import { Touchable } from '../components/Touchable';
 import { RunningWorkoutBar } from '../components/workouts/RunningWorkoutBar';
 import { useTheme } from '../context/ThemeContext';
+import type { DiaryStackParams } from '../types/routes/main.type';
 
 const TABS = [
   { name: 'HomeTab', firstScreen: 'Home', icon: 'home-variant' },
@@ -25,6 +27,17 @@ const TABS = [
 
 const BAR_HEIGHT = 62;
 const BUTTON_OVERHANG = 16;
+
+/** The day that the diary shows, while its tab is selected and that day is not today. */
+function getDiaryDate({
+  routes,
+  index,
+}: BottomTabBarProps['state']): LocalDate | undefined {
+  const params: DiaryStackParams['Diary'] = routes[index]?.state?.routes.find(
+    route => route.name === 'Diary',
+  )?.params;
+  return params?.date;
+}
 
 export function TabBar({
   state,
@@ -100,7 +113,7 @@ export function TabBar({
           },
         ]}
       >
-        <LogFoodButton />
+        <LogFoodButton date={getDiaryDate(state)} />
       </View>
     </View>
   );

@@ -1,5 +1,6 @@
 import type { AppDependencies } from '../types/dependencies.type';
 import type { SqlDatabase } from '../types/device.type';
+import { FoodCache } from './foods/FoodCache';
 import {
   DEVICE_MIGRATIONS,
   migrateDatabase,
@@ -12,6 +13,7 @@ import { SyncStore } from './SyncStore';
 
 export type UserStorage = {
   database: SqlDatabase;
+  foods: FoodCache;
   records: RecordStore;
   settings: SettingsStore;
   sync: SyncStore;
@@ -31,6 +33,7 @@ export function createUserStorage(
   const settings = new SettingsStore(database);
   return {
     database,
+    foods: new FoodCache(database, getNowMs),
     records,
     settings,
     sync: new SyncStore(database, records, settings),

@@ -1,4 +1,5 @@
 import type { AxiosAdapter } from 'axios';
+import type { BarcodeScanner } from './barcodeScanner.type';
 import type { BillingClient } from './billing.type';
 import type {
   Clock,
@@ -24,6 +25,7 @@ export type AppDependencies = {
   /** Returns the same connection for the same name. */
   openDatabase: (name: string) => Promise<SqlDatabase>;
   subscribeToResume: Subscribe;
+  barcodeScanner: BarcodeScanner;
   billing: BillingClient;
   clock: Clock;
   connectivity: Connectivity;

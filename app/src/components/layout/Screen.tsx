@@ -77,7 +77,7 @@ export function Screen({
         ) : (
           children
         )}
-        {isFocused && <ToastHost bottomOffset={hasTabBar ? 24 : 8} />}
+        {isFocused && <ToastHost position={{ bottom: hasTabBar ? 24 : 8 }} />}
       </View>
       <View
         style={[

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import type { LocalDate } from '@sorrel/domain';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -12,11 +13,12 @@ import { Touchable } from '../Touchable';
 export const LOG_BUTTON_SIZE = 62;
 
 /** The tab bar's raised +. A long press offers the shortcuts that Log food also has. */
-export function LogFoodButton(): ReactNode {
+export function LogFoodButton({ date }: { date?: LocalDate }): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const navigation = useNavigation();
-  const target = useCurrentLogTarget();
+  const { date: today, meal } = useCurrentLogTarget();
+  const target = { date: date ?? today, meal };
   const [isMenuOpen, setIsMenuOpen] = useState(false);
 
   return (

@@ -27,6 +27,8 @@ type Props = {
   footer?: ReactNode;
   /** Asks before the user dismisses the sheet. */
   isDirty?: boolean;
+  /** For content whose height changes while the user types. */
+  isFullHeight?: boolean;
   onClose: () => void;
   children: ReactNode;
 };
@@ -41,6 +43,7 @@ export function Sheet({
   header,
   footer,
   isDirty,
+  isFullHeight,
   onClose,
   children,
 }: Props): ReactNode {
@@ -81,6 +84,7 @@ export function Sheet({
         <Animated.View
           style={[
             styles.sheet,
+            isFullHeight && styles.fullHeight,
             { backgroundColor: colors.surface, paddingBottom: insets.bottom },
             slideStyle,
           ]}
@@ -104,18 +108,16 @@ export function Sheet({
               )}
             </View>
           </GestureDetector>
-          <View style={styles.body}>
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={styles.content}
-            >
-              {children}
-            </ScrollView>
-            <ToastHost bottomOffset={8} />
-          </View>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+          >
+            {children}
+          </ScrollView>
           {footer ? <View style={styles.footer}>{footer}</View> : null}
         </Animated.View>
       </KeyboardAvoidingView>
+      <ToastHost position={{ top: insets.top + 8 }} />
     </Overlay>
   );
 }
@@ -130,7 +132,7 @@ const styles = StyleSheet.create({
   header: { paddingHorizontal: PAGE_PADDING, paddingBottom: GAP },
   handleArea: { alignSelf: 'center', padding: 11 },
   handle: { width: 40, height: 4, borderRadius: RADII.pill },
-  body: { flexShrink: 1 },
+  fullHeight: { flexGrow: 1 },
   content: { gap: GAP, paddingHorizontal: PAGE_PADDING, paddingBottom: GAP },
   footer: {
     gap: 8,

@@ -6,10 +6,10 @@ import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { DarkCard } from '../Card';
 
-type Props = { bottomOffset: number };
+type Props = { position: { top: number } | { bottom: number } };
 
 /** Each screen and sheet has a host, because a sheet is a window of its own that covers the screen's. */
-export function ToastHost({ bottomOffset }: Props): ReactNode {
+export function ToastHost({ position }: Props): ReactNode {
   const hostId = useId();
   const showToast = useToast();
   const { toast, hostIds, setHostIds } = useToastState();
@@ -25,7 +25,7 @@ export function ToastHost({ bottomOffset }: Props): ReactNode {
   }
 
   return (
-    <View aria-live="polite" style={[styles.host, { bottom: bottomOffset }]}>
+    <View aria-live="polite" style={[styles.host, position]}>
       {toast && hostIds.at(-1) === hostId && (
         <DarkCard style={styles.toast}>
           <AppText

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { HomeHeader } from '../../components/home/HomeHeader';
 import { TodayCard } from '../../components/home/TodayCard';
+import { UsualFoodsCard } from '../../components/home/UsualFoodsCard';
 import { Screen } from '../../components/layout/Screen';
 import { Row } from '../../components/layout/Stack';
 import { TimeZoneNotice } from '../../components/settings/TimeZoneNotice';
@@ -32,6 +33,7 @@ export function HomeScreen({ navigation }: HomeScreenProps<'Home'>): ReactNode {
         <WeightTrendCard onPress={() => navigation.navigate('Weight')} />
         <TodayWorkoutCard />
       </Row>
+      <UsualFoodsCard />
     </Screen>
   );
 }

@@ -1,6 +1,12 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { LocalDate, Meal, QuotaKind } from '@sorrel/domain';
+import type {
+  Food,
+  Ingredient,
+  LocalDate,
+  Meal,
+  QuotaKind,
+} from '@sorrel/domain';
 import type { GroupsStackParams } from './groups.type';
 import type { SettingsStackParams } from './settings.type';
 import type { WorkoutFlowParams, WorkoutsStackParams } from './workouts.type';
@@ -29,7 +35,22 @@ export type TabParams = {
 /** The tabs, and the screens that open above any tab. */
 export type MainStackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
-  LogFood: LogTarget & { initialAction?: 'search' | 'quickAdd' };
+  LogFood: LogTarget & {
+    initialAction?: 'search' | 'quickAdd';
+    /** Opens Portion for this food, which was found by `origin`. */
+    selectedFood?: Food;
+    origin?: 'search' | 'barcode';
+  };
+  /** Edits or corrects `food`; without it, creates one that starts with `name` or `barcode`. */
+  CustomFoodEditor: {
+    target: LogTarget;
+    food?: Food;
+    name?: string;
+    barcode?: string;
+  };
+  Recipes: LogTarget;
+  RecipeDetail: { recipeId: string; target: LogTarget };
+  RecipeEditor: { recipeId?: string; ingredients?: Ingredient[] };
   Barcode: LogTarget;
   PhotoScan: LogTarget;
   Paywall: { exceededQuota?: QuotaKind } | undefined;

@@ -1,0 +1,89 @@
+import { type Food, listRecentEntries } from '@sorrel/domain';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { LocalFoods } from '../../hooks/foods/useLocalFoods';
+import type { StoredRecord } from '../../storage/RecordStore';
+import type { LogTarget } from '../../types/routes/main.type';
+import { FoodList } from '../food/FoodList';
+import { Chip } from '../forms/Chip';
+import { Row } from '../layout/Stack';
+import { EmptyState } from '../states/EmptyState';
+import { CreateFoodButton } from './CreateFoodButton';
+import { LogMethods } from './LogMethods';
+
+type Props = {
+  target: LogTarget;
+  localFoods: LocalFoods;
+  addedEntries: StoredRecord<'diary_entry'>[];
+  renderFood: (food: Food) => ReactNode;
+  onQuickAdd: () => void;
+};
+
+const LIST_PICTURES = {
+  recent: 'hourglass',
+  favorites: 'heart',
+  custom: 'label',
+} as const;
+const LIST_NAMES = ['recent', 'favorites', 'custom'] as const;
+
+/** What Log food shows until something is typed. */
+export function SavedFoodLists({
+  target,
+  localFoods,
+  addedEntries,
+  renderFood,
+  onQuickAdd,
+}: Props): ReactNode {
+  const { t } = useTranslation();
+  const [selectedList, setSelectedList] =
+    useState<(typeof LIST_NAMES)[number]>('recent');
+  const { library, recentFoods, favoriteFoods } = localFoods;
+  const newFoods = library
+    .listRepeatableFoods(listRecentEntries(addedEntries))
+    .filter(
+      added => !recentFoods.some(recent => recent.food.id === added.food.id),
+    );
+  const foods = {
+    recent: [...newFoods, ...recentFoods].map(({ food }) => food),
+    favorites: favoriteFoods,
+    custom: library.customFoods,
+  }[selectedList];
+  const createButton = selectedList === 'custom' && (
+    <CreateFoodButton target={target} />
+  );
+
+  return (
+    <FoodList
+      foods={foods}
+      renderFood={renderFood}
+      header={
+        <>
+          <LogMethods target={target} onQuickAdd={onQuickAdd} />
+          <Row role="radiogroup" isWrapping>
+            {LIST_NAMES.map(name => (
+              <Chip
+                key={name}
+                label={t(`logFood.lists.${name}.label`)}
+                isSelected={name === selectedList}
+                onPress={() => setSelectedList(name)}
+              />
+            ))}
+          </Row>
+          {foods.length > 0 && createButton}
+        </>
+      }
+      footer={
+        foods.length === 0 && (
+          <EmptyState
+            isCompact
+            picture={LIST_PICTURES[selectedList]}
+            title={t(`logFood.lists.${selectedList}.emptyTitle`)}
+            message={t(`logFood.lists.${selectedList}.emptyMessage`)}
+          >
+            {createButton}
+          </EmptyState>
+        )
+      }
+    />
+  );
+}

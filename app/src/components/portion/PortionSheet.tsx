@@ -1,0 +1,106 @@
+import { useNavigation } from '@react-navigation/native';
+import {
+  createEntryContent,
+  type FoodAmount,
+  getRecipeId,
+  type MeasuredFood,
+} from '@sorrel/domain';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAddEntry } from '../../hooks/diary/useAddEntries';
+import { useAmountInput } from '../../hooks/foods/useAmountInput';
+import type { LogTarget } from '../../types/routes/main.type';
+import { AppText } from '../AppText';
+import { Button } from '../Button';
+import { ListCard } from '../layout/ListCard';
+import { Column, Row } from '../layout/Stack';
+import { AmountSheet } from './AmountSheet';
+import { FavoriteButton } from './FavoriteButton';
+import { DayRow, MealRow } from './LogTargetRows';
+import { MoreNutrientsRow } from './MoreNutrientsRow';
+
+type Props = {
+  measuredFood: MeasuredFood;
+  target: LogTarget;
+  origin?: 'search' | 'barcode';
+  /** Runs after `onClose` when an entry was added. */
+  onAdded?: () => void;
+  onClose: () => void;
+};
+
+/** Logs a food with the amount, meal and day that the user chooses. */
+export function PortionSheet({
+  measuredFood,
+  target,
+  origin,
+  onAdded,
+  onClose,
+}: Props): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const addEntry = useAddEntry();
+  const { food } = measuredFood;
+  const input = useAmountInput(measuredFood);
+  const [meal, setMeal] = useState(target.meal);
+  const [date, setDate] = useState(target.date);
+
+  function handleSubmit(amount: FoodAmount): void {
+    if (
+      addEntry(createEntryContent({ food, amount }, origin), { date, meal })
+    ) {
+      onClose();
+      onAdded?.();
+    }
+  }
+
+  function openFoodEditor(): void {
+    onClose();
+    navigation.navigate('CustomFoodEditor', { target: { date, meal }, food });
+  }
+
+  return (
+    <AmountSheet
+      food={food}
+      input={input}
+      autoFocus={origin === 'barcode'}
+      submitLabel={t('diary.addToMeal', {
+        meal: t(`diary.mealsInSentence.${meal}`),
+      })}
+      headerAction={<FavoriteButton food={food} />}
+      onSubmit={handleSubmit}
+      onClose={onClose}
+    >
+      <ListCard>
+        <MealRow meal={meal} onSelect={setMeal} />
+        <DayRow date={date} onSelect={setDate} />
+        <MoreNutrientsRow
+          food={food}
+          amount={input.amount ?? measuredFood.amount}
+        />
+      </ListCard>
+      {getRecipeId(food.id) === null && (
+        <Row>
+          <Column flex={1}>
+            {food.publisher && (
+              <AppText variant="caption" color="textMuted">
+                {t('portion.publishedBy', {
+                  publisher: t(`portion.publishers.${food.publisher}`),
+                })}
+              </AppText>
+            )}
+          </Column>
+          <Button
+            label={t(
+              food.source === 'user'
+                ? 'portion.editFood'
+                : 'portion.correctFood',
+            )}
+            variant="text"
+            isCompact
+            onPress={openFoodEditor}
+          />
+        </Row>
+      )}
+    </AmountSheet>
+  );
+}

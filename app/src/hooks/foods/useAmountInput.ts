@@ -1,0 +1,113 @@
+import {
+  AMOUNT_RANGE,
+  type FoodAmount,
+  getTotalAmount,
+  isValidAmount,
+  listPortions,
+  type MeasuredFood,
+  parseDecimal,
+  type Portion,
+} from '@sorrel/domain';
+import { compact, isEqual, uniqBy } from 'es-toolkit';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../context/FormatContext';
+import { formatRangeMessage } from '../../helpers/numberField.helper';
+
+export type AmountInput = {
+  text: string;
+  portion: Portion | null;
+  portions: Portion[];
+  /** `null` while `error` is set. */
+  amount: FoodAmount | null;
+  error?: string;
+  isDirty: boolean;
+  setText: (text: string) => void;
+  stepCount: (direction: -1 | 1) => void;
+  selectPortion: (portion: Portion | null) => void;
+};
+
+const UNIT_STEP = 10;
+const PORTION_STEP = 0.5;
+
+/** The state of an amount that is typed in the food's unit or as a count of one of its portions. */
+export function useAmountInput({
+  food,
+  amount: initialAmount,
+}: MeasuredFood): AmountInput {
+  const { t } = useTranslation();
+  const formatter = useFormat();
+  // The text of a count is rounded, so the count itself is kept until the user types.
+  const createState = ({
+    count,
+    portion,
+  }: FoodAmount): {
+    text: string;
+    count: number | null;
+    portion: Portion | null;
+  } => ({
+    text: formatter.formatInput(portion ? 'count' : food.unit, count),
+    count,
+    portion,
+  });
+  const [{ text, count, portion }, setState] = useState(() =>
+    createState(initialAmount),
+  );
+  const amount =
+    count !== null && isValidAmount({ count, portion })
+      ? { count, portion }
+      : null;
+
+  function getError(): string {
+    return count === null && text.trim() !== ''
+      ? t('common.validation.number')
+      : formatRangeMessage(
+          { quantity: food.unit, range: AMOUNT_RANGE },
+          formatter,
+          t,
+        );
+  }
+
+  function stepCount(direction: -1 | 1): void {
+    const step = portion ? PORTION_STEP : UNIT_STEP;
+    const roundToStep = direction === 1 ? Math.floor : Math.ceil;
+    const nextAmount = {
+      count: (roundToStep((count ?? 0) / step) + direction) * step,
+      portion,
+    };
+    if (nextAmount.count > 0) {
+      setState(createState(nextAmount));
+    }
+  }
+
+  function selectPortion(nextPortion: Portion | null): void {
+    const currentAmount = amount ?? initialAmount;
+    const portionCount = currentAmount.portion ? currentAmount.count : 1;
+    setState(
+      createState({
+        count: nextPortion ? portionCount : getTotalAmount(currentAmount),
+        portion: nextPortion,
+      }),
+    );
+  }
+
+  return {
+    text,
+    portion,
+    portions: uniqBy(
+      compact([...listPortions(food), initialAmount.portion]),
+      ({ name }) => name,
+    ),
+    amount,
+    error: amount ? undefined : getError(),
+    isDirty: !isEqual(amount, initialAmount),
+    setText: nextText =>
+      setState({
+        text: nextText,
+        count: parseDecimal(nextText, formatter.locale),
+        portion,
+      }),
+    stepCount,
+    selectPortion,
+  };
+}

@@ -1,0 +1,129 @@
+import { createEntryContent, type Food } from '@sorrel/domain';
+import {
+  type ReactNode,
+  useDeferredValue,
+  useEffect,
+  useRef,
+  useState,
+} from 'react';
+import { useTranslation } from 'react-i18next';
+import { TextInput } from 'react-native';
+import { AddFoodButton } from '../../components/food/AddFoodButton';
+import { FoodRow } from '../../components/food/FoodRow';
+import { FoodSearchField } from '../../components/food/FoodSearchField';
+import { Screen } from '../../components/layout/Screen';
+import { AddedSummary } from '../../components/logFood/AddedSummary';
+import { LogFoodHeader } from '../../components/logFood/LogFoodHeader';
+import { QuickAddSheet } from '../../components/logFood/QuickAddSheet';
+import { SavedFoodLists } from '../../components/logFood/SavedFoodLists';
+import { SearchResults } from '../../components/logFood/SearchResults';
+import { PortionSheet } from '../../components/portion/PortionSheet';
+import { useAddedEntries } from '../../hooks/diary/useAddedEntries';
+import { useAddEntries } from '../../hooks/diary/useAddEntries';
+import { useLocalFoods } from '../../hooks/foods/useLocalFoods';
+import type { MainScreenProps } from '../../types/routes/main.type';
+
+export function LogFoodScreen({
+  navigation,
+  route,
+}: MainScreenProps<'LogFood'>): ReactNode {
+  const { t } = useTranslation();
+  const { date, meal, initialAction, selectedFood, origin } = route.params;
+  const target = { date, meal };
+  const localFoods = useLocalFoods();
+  const addEntries = useAddEntries();
+  const addedEntries = useAddedEntries(date);
+  const mealEntries = addedEntries.filter(entry => entry.meal === meal);
+  const searchFieldRef = useRef<TextInput>(null);
+  const [text, setText] = useState('');
+  const query = useDeferredValue(text).trim();
+
+  useEffect(() => {
+    if (initialAction === 'search') {
+      searchFieldRef.current?.focus();
+      navigation.setParams({ initialAction: undefined });
+    }
+  }, [initialAction, navigation]);
+
+  function renderFood(food: Food): ReactNode {
+    const measuredFood = localFoods.measureFood(food, addedEntries);
+    return (
+      <FoodRow
+        food={food}
+        amount={measuredFood.amount}
+        hasEnergyDensity={query !== ''}
+        onPress={() => navigation.setParams({ selectedFood: food })}
+        trailing={
+          <AddFoodButton
+            food={food}
+            entries={mealEntries}
+            onAdd={() =>
+              addEntries([{ ...createEntryContent(measuredFood), ...target }])
+            }
+          />
+        }
+      />
+    );
+  }
+
+  const closeSheet = (): void => navigation.replaceParams(target);
+
+  return (
+    <Screen
+      isScrollable={false}
+      hasFooterBar
+      header={
+        <LogFoodHeader
+          target={target}
+          onSelectMeal={nextMeal => navigation.setParams({ meal: nextMeal })}
+        >
+          <FoodSearchField
+            ref={searchFieldRef}
+            placeholder={t('logFood.search.placeholder')}
+            query={text}
+            onChangeQuery={setText}
+          />
+        </LogFoodHeader>
+      }
+      footer={
+        addedEntries.length > 0 && (
+          <AddedSummary
+            date={date}
+            entries={addedEntries}
+            onDone={navigation.goBack}
+          />
+        )
+      }
+    >
+      {query === '' ? (
+        <SavedFoodLists
+          target={target}
+          localFoods={localFoods}
+          addedEntries={addedEntries}
+          renderFood={renderFood}
+          onQuickAdd={() => navigation.setParams({ initialAction: 'quickAdd' })}
+        />
+      ) : (
+        <SearchResults
+          query={query}
+          target={target}
+          localFoods={localFoods}
+          renderFood={renderFood}
+          onChangeQuery={setText}
+        />
+      )}
+      {selectedFood && (
+        <PortionSheet
+          measuredFood={localFoods.measureFood(selectedFood, addedEntries)}
+          target={target}
+          origin={origin}
+          onAdded={() => setText('')}
+          onClose={closeSheet}
+        />
+      )}
+      {initialAction === 'quickAdd' && (
+        <QuickAddSheet target={target} onClose={closeSheet} />
+      )}
+    </Screen>
+  );
+}

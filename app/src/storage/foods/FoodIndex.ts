@@ -1,0 +1,88 @@
+import { type Food, splitSearchWords } from '@sorrel/domain';
+import { compact, uniq } from 'es-toolkit';
+import Fuse from 'fuse.js';
+
+/** How the query's words occur in one of a food's names. */
+export const MATCH_LEVELS = { fuzzy: 0, prefixes: 1, words: 2, name: 3 };
+
+export type FoodMatch = {
+  food: Food;
+  /** The best of `MATCH_LEVELS` over the food's name and search terms. */
+  level: number;
+  /** The level for the displayed name alone. */
+  nameLevel: number;
+  /** From fuse.js; lower is better. */
+  score: number;
+};
+
+type IndexedFood = {
+  food: Food;
+  /** The normalized words of the displayed name, then of each alternative. */
+  names: string[][];
+  text: string;
+};
+
+function indexFood(food: Food): IndexedFood {
+  const names = compact([
+    food.name,
+    food.brand && `${food.brand} ${food.name}`,
+    ...food.searchTerms,
+  ]).map(splitSearchWords);
+  return { food, names, text: uniq(names.flat()).join(' ') };
+}
+
+function getMatchLevel(queryWords: string[], nameWords: string[]): number {
+  if (queryWords.every(word => nameWords.includes(word))) {
+    return queryWords.length === nameWords.length
+      ? MATCH_LEVELS.name
+      : MATCH_LEVELS.words;
+  }
+  return queryWords.every(prefix =>
+    nameWords.some(word => word.startsWith(prefix)),
+  )
+    ? MATCH_LEVELS.prefixes
+    : MATCH_LEVELS.fuzzy;
+}
+
+/** A fuse.js index that tolerates about one typo in four letters. */
+export class FoodIndex {
+  private readonly fuse: Fuse<IndexedFood>;
+
+  constructor(foods: readonly Food[]) {
+    this.fuse = new Fuse(foods.map(indexFood), {
+      keys: ['text'],
+      useTokenSearch: true,
+      tokenMatch: 'all',
+      threshold: 0.25,
+      ignoreLocation: true,
+      includeScore: true,
+    });
+  }
+
+  addFoods(foods: readonly Food[]): void {
+    foods.forEach(food => this.fuse.add(indexFood(food)));
+  }
+
+  removeFoods(ids: readonly string[]): void {
+    const idSet = new Set(ids);
+    this.fuse.remove(({ food }) => idSet.has(food.id));
+  }
+
+  findMatches(query: string): FoodMatch[] {
+    const queryWords = splitSearchWords(query);
+    if (queryWords.length === 0) {
+      return [];
+    }
+    return this.fuse.search(queryWords.join(' ')).map(({ item, score = 1 }) => {
+      const levels = item.names.map(nameWords =>
+        getMatchLevel(queryWords, nameWords),
+      );
+      return {
+        food: item.food,
+        level: Math.max(...levels),
+        nameLevel: levels[0] ?? MATCH_LEVELS.fuzzy,
+        score,
+      };
+    });
+  }
+}
