@@ -6,6 +6,7 @@ import { BrowserPhotoPicker } from './BrowserPhotoPicker';
 import { BrowserSharing } from './BrowserSharing';
 import { browserSecureStorage, openBrowserDatabase } from './browserStorage';
 import { API_URL } from './devServer';
+import { persistHealthConnect } from './persistHealthConnect';
 
 type BrowserStandIns = {
   passkeys: BrowserPasskeyClient;
@@ -20,6 +21,7 @@ export function createPreviewDependencies(): PreviewDependencies {
   const standIns = createStandIns(
     Intl.DateTimeFormat().resolvedOptions().timeZone,
   );
+  persistHealthConnect(standIns.healthConnect);
   window.addEventListener('online', () =>
     standIns.connectivity.setOnline(true),
   );

@@ -31,14 +31,15 @@ export type StandIns = Pick<
 
 /** The in-memory stand-ins that the preview and the screen tests start from. */
 export function createStandIns(timeZone: string): StandIns {
+  const clock = new AdjustableClock(createSystemClock(() => timeZone));
   return {
     subscribeToResume,
     barcodeScanner: new FakeBarcodeScanner(),
     billing: new FakeBillingClient(),
-    clock: new AdjustableClock(createSystemClock(() => timeZone)),
+    clock,
     connectivity: new FakeConnectivity(),
     haptics: { playLightImpact: noop },
-    healthConnect: new FakeHealthConnectClient(),
+    healthConnect: new FakeHealthConnectClient(clock.getNowMs),
     links: new FakeLinks(),
     notifications: new FakeNotifications(),
     passkeys: new FakePasskeyClient(),

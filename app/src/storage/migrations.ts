@@ -1,4 +1,5 @@
 import type { SqlDatabase } from '../types/device.type';
+import { HEALTH_CONNECT_TABLES } from './healthConnect/healthConnectTables';
 import { runInTransaction } from './runInTransaction';
 
 /** The statements of one schema version. Append new versions; never edit a released one. */
@@ -23,6 +24,7 @@ export const USER_MIGRATIONS: Migration[] = [
      )`,
     'CREATE INDEX records_by_date ON records (type, date, id)',
     'CREATE INDEX records_by_sync_state ON records (sync_state)',
+    ...HEALTH_CONNECT_TABLES,
     `CREATE TABLE cached_foods (
        id TEXT PRIMARY KEY,
        is_common INTEGER NOT NULL,

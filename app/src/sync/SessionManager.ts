@@ -3,6 +3,7 @@ import { createEmitter } from '../helpers/emitter.helper';
 import { type ApiClient, createApiClient } from '../services/apiClient';
 import { revokeSession } from '../services/auth.service';
 import { postSync } from '../services/sync.service';
+import { clearHealthImports } from '../storage/healthConnect/HealthImportStore';
 import {
   eraseUserStorage,
   openUserStorage,
@@ -76,6 +77,7 @@ export class SessionManager {
       eraseUserStorage(user.storage);
     } else {
       user.storage.sync.clearSyncedRecords();
+      clearHealthImports(user.storage.database);
     }
     if (reason === 'requested') {
       // Signing out has to work offline, and the only copy of the token is already deleted.

@@ -1,27 +1,36 @@
 import { millisecondsInMinute } from 'date-fns/constants';
+import { orderBy, partition } from 'es-toolkit';
 import type { Workout } from '../training/workout.ts';
 
 function isOverlapping(first: Workout, second: Workout): boolean {
   if (first.startedAt === null || second.startedAt === null) {
     return false;
   }
-  const offsetMin =
-    (Date.parse(second.startedAt) - Date.parse(first.startedAt)) /
-    millisecondsInMinute;
-  return offsetMin < first.durationMin && -offsetMin < second.durationMin;
+  // Rounded like `durationMin`, so that back-to-back workouts do not overlap by some seconds.
+  const offsetMin = Math.round(
+    Math.abs(Date.parse(second.startedAt) - Date.parse(first.startedAt)) /
+      millisecondsInMinute,
+  );
+  const earlierWorkout = first.startedAt <= second.startedAt ? first : second;
+  return offsetMin < earlierWorkout.durationMin;
 }
 
-/** Finished workouts, without imports that overlap a workout recorded in Sorrel. */
+/**
+ * Finished workouts, each activity once. Of overlapping records, one made in
+ * Sorrel wins over an import, and the import with the most energy over other imports.
+ */
 export function listCountedWorkouts<Item extends Workout>(
   workouts: readonly Item[],
 ): Item[] {
   const finishedWorkouts = workouts.filter(workout => workout.state === 'done');
-  const ownWorkouts = finishedWorkouts.filter(
-    workout => workout.origin !== 'health_connect',
+  const [importedWorkouts, countedWorkouts] = partition(
+    finishedWorkouts,
+    workout => workout.origin === 'health_connect',
   );
-  return finishedWorkouts.filter(
-    workout =>
-      workout.origin !== 'health_connect' ||
-      !ownWorkouts.some(ownWorkout => isOverlapping(ownWorkout, workout)),
-  );
+  for (const workout of orderBy(importedWorkouts, ['kcalBurned'], ['desc'])) {
+    if (!countedWorkouts.some(counted => isOverlapping(counted, workout))) {
+      countedWorkouts.push(workout);
+    }
+  }
+  return finishedWorkouts.filter(workout => countedWorkouts.includes(workout));
 }
