@@ -5,7 +5,7 @@ export const PRIVACY_NOTICE = {
   sections: [
     {
       title: 'What we store',
-      text: 'Your e-mail address, your name and the answers you give about your body and goal, and what you log: meals, water, weight, workouts, recipes and group posts. If you subscribe, we also store the purchase reference from Google Play.',
+      text: 'Your e-mail address, your name and the answers you give about your body and goal, and what you log: meals, water, weight, workouts, recipes and group posts. If you subscribe, we also store the purchase reference from Google Play. For a passkey we store its public key, never your fingerprint or face.',
     },
     {
       title: 'Why we store it',
@@ -17,7 +17,7 @@ export const PRIVACY_NOTICE = {
     },
     {
       title: 'Who can see it',
-      text: 'Members of a group you join see your name, your posts and only the progress you choose to share. They never see your e-mail address or what you weigh. Google handles payments and receives none of your diary.',
+      text: 'Members of a group you join see your name, your posts and only the progress you choose to share. They never see your e-mail address or what you weigh. If a member reports a post, we keep a copy to review it. Google handles payments and receives none of your diary.',
     },
     {
       title: 'Health Connect',

@@ -17,7 +17,7 @@ export function applyProfileChanges(
     result.weeklyRateKg = 0;
   }
   if (result.goal !== profile.goal) {
-    result.goalWeightKg = changes.goalWeightKg ?? null;
+    result.goalWeightKg = null;
   }
   return result;
 }

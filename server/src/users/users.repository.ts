@@ -63,8 +63,12 @@ export class UsersRepository {
 
   /** Every table with user data cascades from `users`. */
   async purgeDeletedUsers(): Promise<void> {
-    await this.database.query(
-      'DELETE FROM users WHERE deleted_requested_at IS NOT NULL',
+    const users = await this.database.query<{ id: string }>(
+      'SELECT id FROM users WHERE deleted_requested_at IS NOT NULL',
     );
+    // One statement per user keeps a backlog from exceeding the query timeout.
+    for (const { id } of users) {
+      await this.database.query('DELETE FROM users WHERE id = $1', [id]);
+    }
   }
 }

@@ -108,7 +108,7 @@ export function AccountSection({ onOpen }: Props): ReactNode {
         />
         <SettingsRow
           icon="key-outline"
-          title={t('passkeys.title')}
+          title={t('passkeys.label')}
           onPress={() => onOpen('Passkeys')}
         />
         <SettingsRow
@@ -163,7 +163,7 @@ export function AboutSection({ onOpen }: Props): ReactNode {
         <DisclaimerRow />
         <SettingsRow
           icon="book-open-outline"
-          title={t('settings.licenses.title')}
+          title={t('settings.licenses.label')}
           onPress={() => onOpen('Licenses')}
         />
         <SettingsRow

@@ -11,10 +11,21 @@ import { FigureRow } from '../layout/FigureRow';
 import { ListCard } from '../layout/ListCard';
 import { EnergyFloorNotice } from './EnergyFloorNotice';
 
-type Props = { inputs: TargetInputs; targets: Targets; today: LocalDate };
+type Props = {
+  inputs: TargetInputs;
+  targets: Targets;
+  today: LocalDate;
+  /** Names the difference between `targets` and the calculated target. */
+  adjustmentLabel?: string;
+};
 
 /** The arithmetic behind a calorie target. */
-export function TargetsBreakdown({ inputs, targets, today }: Props): ReactNode {
+export function TargetsBreakdown({
+  inputs,
+  targets,
+  today,
+  adjustmentLabel,
+}: Props): ReactNode {
   const { t } = useTranslation();
   const { formatQuantity } = useFormat();
   const breakdown = calculateEnergyBreakdown(inputs, today);
@@ -39,7 +50,7 @@ export function TargetsBreakdown({ inputs, targets, today }: Props): ReactNode {
         />
         {adjustmentKcal !== 0 && (
           <FigureRow
-            label={t('profile.targets.adjustment')}
+            label={adjustmentLabel ?? t('profile.targets.adjustment')}
             value={formatTerm(adjustmentKcal)}
           />
         )}

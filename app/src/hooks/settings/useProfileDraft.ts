@@ -17,16 +17,12 @@ export type ProfileDraft = {
   isDirty: boolean;
   /** The goal `lose` was replaced because of the BMI limit. */
   isLossRefused: boolean;
+  isGoalWeightDropped: boolean;
   currentTargets: Targets;
   /** Set when the edits lead to other targets than the current ones. */
   newTargets: Targets | null;
   updateProfile: (changes: Partial<Profile>) => void;
 };
-
-const FIELDS_WITHOUT_EFFECT_ON_TARGETS = [
-  'displayName',
-  'goalWeightKg',
-] as const;
 
 /** Holds only the edited fields, so that saving keeps what another device has changed meanwhile. */
 export function useProfileDraft(): ProfileDraft {
@@ -38,8 +34,8 @@ export function useProfileDraft(): ProfileDraft {
 
   const profile = applyProfileChanges(storedProfile, changes, weightKg);
   const affectsTargets = !isEqual(
-    omit(profile, FIELDS_WITHOUT_EFFECT_ON_TARGETS),
-    omit(storedProfile, FIELDS_WITHOUT_EFFECT_ON_TARGETS),
+    omit(profile, ['displayName']),
+    omit(storedProfile, ['displayName']),
   );
 
   return {
@@ -47,6 +43,7 @@ export function useProfileDraft(): ProfileDraft {
     weightKg,
     isDirty: !isEqual(profile, storedProfile),
     isLossRefused: profile.goal !== (changes.goal ?? storedProfile.goal),
+    isGoalWeightDropped: profile.goalWeightKg !== storedProfile.goalWeightKg,
     currentTargets,
     newTargets:
       affectsTargets && weightKg !== undefined

@@ -101,7 +101,7 @@ export function DataExportScreen(): ReactNode {
     <Screen header={<ScreenHeader title={t('account.export.title')} />}>
       <DarkCard>
         <Row gap={14}>
-          <Picture name="envelope" size={48} />
+          <Picture name="shield" size={48} />
           <Column flex={1}>
             <AppText>{t('account.export.message')}</AppText>
           </Column>

@@ -17,7 +17,7 @@ import type { SettingsScreenProps } from '../../types/routes/settings.type';
 
 const EFFECTS = [
   { key: 'records', picture: 'wastebasket' },
-  { key: 'groups', picture: 'people' },
+  { key: 'groups', picture: 'wave' },
   { key: 'sessions', picture: 'lock' },
 ] as const;
 

@@ -98,6 +98,13 @@ export function EditProfileScreen(): ReactNode {
       <SectionHeader title={t('settings.profile.planSection')} />
       <GoalFields draft={draft} />
       <GoalNotice draft={draft} />
+      {draft.isGoalWeightDropped && (
+        <Notice
+          tone="neutral"
+          icon="flag-remove-outline"
+          message={t('settings.profile.goalWeightDropped')}
+        />
+      )}
       <SectionHeader title={t('settings.profile.bodySection')} />
       <BodyFields draft={draft} />
       {isReviewingTargets && draft.newTargets && (

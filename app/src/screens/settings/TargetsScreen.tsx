@@ -117,7 +117,12 @@ export function TargetsScreen(): ReactNode {
       <TargetsCard targets={targets} />
       <ActivityAdjustmentCard targets={targets} />
       {inputs && (
-        <TargetsBreakdown inputs={inputs} targets={targets} today={today} />
+        <TargetsBreakdown
+          inputs={inputs}
+          targets={targets}
+          today={today}
+          adjustmentLabel={t('settings.targets.difference')}
+        />
       )}
       <Disclaimer />
     </Screen>

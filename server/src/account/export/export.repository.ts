@@ -78,6 +78,7 @@ export const CSV_TABLES: Record<CsvExportName, CsvTable> = {
       'reps',
       'loadKg',
       'seconds',
+      'isWarmUp',
       'origin',
     ],
     sql: `SELECT date, title, state, origin,
@@ -86,7 +87,8 @@ export const CSV_TABLES: Record<CsvExportName, CsvTable> = {
                  exercise -> 'name' AS exercise, set_number,
                  workout_set -> 'reps' AS reps,
                  workout_set -> 'loadKg' AS load_kg,
-                 workout_set -> 'seconds' AS seconds
+                 workout_set -> 'seconds' AS seconds,
+                 workout_set -> 'isWarmUp' AS is_warm_up
           FROM workouts
           LEFT JOIN jsonb_array_elements(exercises)
             WITH ORDINALITY AS workout_exercises (exercise, exercise_number) ON true

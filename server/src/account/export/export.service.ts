@@ -28,6 +28,11 @@ const CSV_OPTIONS = {
   escape_formulas: true,
   record_delimiter: 'windows',
   quoted_match: /[\r\n;]/,
+  // A spreadsheet whose list separator is `;` ignores our quotes and starts a cell after these characters.
+  cast: {
+    string: (text: string) => text.replace(/([;\r\n])(?=[=+@-])/g, "$1'"),
+    boolean: String,
+  },
 } as const;
 
 @Injectable()

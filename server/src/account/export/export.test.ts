@@ -106,6 +106,12 @@ describe('CSV', () => {
     },
   );
 
+  it('keeps a formula after a semicolon as text', async () => {
+    await storeDiaryEntry({ name: 'Oats;=1+1;' });
+
+    expect(await getCsvRows('diary')).toMatchObject([{ name: "Oats;'=1+1;" }]);
+  });
+
   it('keeps quotes, separators, line breaks and accents in one cell', async () => {
     const name = 'Crème "brûlée", large;\nhome-made';
     await storeDiaryEntry({ name });
@@ -148,6 +154,17 @@ describe('CSV', () => {
         duration_min: '45',
       },
       { exercise: 'Squat', set_number: '2', load_kg: '50', duration_min: '' },
+    ]);
+  });
+
+  it('marks warm-up sets', async () => {
+    await storeWorkout({
+      exercises: [{ name: 'Squat', sets: [{ isWarmUp: true }, {}] }],
+    });
+
+    expect(await getCsvRows('workouts')).toMatchObject([
+      { is_warm_up: 'true' },
+      { is_warm_up: 'false' },
     ]);
   });
 
