@@ -32,7 +32,6 @@ CREATE TABLE foods (
   ) STORED
 );
 CREATE INDEX ON foods (barcode) WHERE barcode IS NOT NULL;
-CREATE INDEX foods_common_idx ON foods (id) WHERE kind = 'common';
 CREATE INDEX foods_generic_words_idx ON foods USING gin (search_words) WHERE search_tier = 'generic';
 CREATE INDEX foods_popular_words_idx ON foods USING gin (search_words) WHERE search_tier = 'popular';
 CREATE INDEX foods_other_words_idx ON foods USING gin (search_words) WHERE search_tier = 'other';
@@ -41,8 +40,10 @@ CREATE INDEX foods_other_words_idx ON foods USING gin (search_words) WHERE searc
 CREATE MATERIALIZED VIEW food_words AS
 SELECT word COLLATE "C" AS word,
        count(*)::integer AS food_count,
-       bool_or(search_tier = 'generic') AS is_generic
+       bool_or(search_tier = 'generic') AS is_generic,
+       bool_or(kind = 'common') AS is_common
 FROM foods, unnest(tsvector_to_array(search_words)) AS word
 WHERE search_tier <> 'other'
 GROUP BY 1;
 CREATE UNIQUE INDEX ON food_words (word);
+CREATE INDEX food_words_common_idx ON food_words (word) WHERE is_common;

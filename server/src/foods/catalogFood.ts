@@ -13,7 +13,7 @@ export type CatalogFood = Omit<Food, 'source' | 'publisher' | 'searchTerms'> & {
   /** By ISO 639-1 code. */
   localizedNames: Record<string, string>;
   synonyms: string[];
-  /** For a product, the number of people who scanned it; for a staple, 1. */
+  /** For a product, the number of people who scanned it; for a staple, its rank from the bottom. */
   popularity: number;
 };
 

@@ -4,6 +4,7 @@ import { FoodsRepository } from './foods.repository.ts';
 import { FoodsService } from './foods.service.ts';
 import { FoodSearchRepository } from './search/foodSearch.repository.ts';
 import { FoodSearchService } from './search/foodSearch.service.ts';
+import { FoodWordsRepository } from './search/foodWords.repository.ts';
 
 @Module({
   controllers: [FoodsController],
@@ -12,6 +13,7 @@ import { FoodSearchService } from './search/foodSearch.service.ts';
     FoodsRepository,
     FoodSearchService,
     FoodSearchRepository,
+    FoodWordsRepository,
   ],
   exports: [FoodsService],
 })

@@ -35,16 +35,12 @@ function formatSearchWords({
 export class FoodsRepository {
   constructor(private readonly database: Database) {}
 
+  /** In the order of `ids`. */
   listFoods(ids: string[]): Promise<CatalogFood[]> {
     return this.database.query(
-      `SELECT ${FOOD_COLUMNS} FROM foods WHERE id = ANY ($1)`,
+      `SELECT ${FOOD_COLUMNS} FROM unnest($1::text[]) WITH ORDINALITY AS ids (id, position)
+       JOIN foods USING (id) ORDER BY position`,
       [ids],
-    );
-  }
-
-  listCommonFoods(): Promise<CatalogFood[]> {
-    return this.database.query(
-      `SELECT ${FOOD_COLUMNS} FROM foods WHERE kind = 'common' ORDER BY popularity DESC, id`,
     );
   }
 
@@ -88,6 +84,11 @@ export class FoodsRepository {
        FROM written`,
       [JSON.stringify(rows)],
     );
+  }
+
+  /** Updates planner statistics and merges the search indexes' pending entries. Not valid in a transaction. */
+  async vacuumFoods(): Promise<void> {
+    await this.database.query('VACUUM (ANALYZE) foods, food_words');
   }
 
   async refreshWords(): Promise<void> {

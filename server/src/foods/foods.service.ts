@@ -1,15 +1,17 @@
 import { HttpStatus, Injectable } from '@nestjs/common';
 import { type Food, normalizeBarcode } from '@sorrel/domain';
-import { uniqBy } from 'es-toolkit';
+import { orderBy, uniqBy } from 'es-toolkit';
 import { ApiException } from '../http/apiException.ts';
 import {
   type CatalogFood,
   DEFAULT_LANGUAGE,
   localizeFood,
 } from './catalogFood.ts';
+import { COMMON_FOODS } from './common/commonFoods.ts';
 import { type CustomFoodRow, FoodsRepository } from './foods.repository.ts';
 import { FoodSearchService } from './search/foodSearch.service.ts';
 import { rankCustomFoods } from './search/rankFoods.ts';
+import { type ParsedQuery, relaxQuery } from './search/searchTerms.ts';
 
 const MAX_RESULT_COUNT = 30;
 
@@ -46,27 +48,16 @@ export class FoodsService {
     private readonly foodSearchService: FoodSearchService,
   ) {}
 
-  /** The user's custom foods, then the catalog. A correction replaces the food that it corrects. */
   async searchFoods(
     userId: string,
-    query: string,
+    text: string,
     language: string,
   ): Promise<Food[]> {
-    const terms = await this.foodSearchService.parseQuery(query);
-    if (terms.length === 0) {
-      return [];
-    }
-    const customFoods = await this.foodsRepository.listCustomFoods(userId);
-    const catalogFoods = await this.foodSearchService.searchCatalog(
-      userId,
-      terms,
-      language,
-    );
-    const foods = [
-      ...rankCustomFoods(customFoods.map(convertCustomFood), terms),
-      ...catalogFoods.map(food => applyCorrection(food, customFoods, language)),
-    ];
-    return uniqBy(foods, food => food.id).slice(0, MAX_RESULT_COUNT);
+    const query = await this.foodSearchService.parseQuery(text);
+    const foods = await this.listMatchingFoods(userId, query, language);
+    return foods.length > 0
+      ? foods
+      : this.listMatchingFoods(userId, relaxQuery(query), language);
   }
 
   /** Official foods and dishes that match every word of `name`, best first. */
@@ -74,12 +65,9 @@ export class FoodsService {
     name: string,
     language = DEFAULT_LANGUAGE,
   ): Promise<Food[]> {
-    const terms = await this.foodSearchService.parseQuery(name);
-    if (terms.length === 0) {
-      return [];
-    }
+    const query = await this.foodSearchService.parseQuery(name);
     const foods = await this.foodSearchService.searchGenericFoods(
-      terms,
+      query,
       language,
     );
     return foods
@@ -87,9 +75,14 @@ export class FoodsService {
       .map(food => localizeFood(food, language));
   }
 
+  /** Staples come first, so the app can break ties by this order. */
   async listCommonFoods(language: string): Promise<Food[]> {
-    const foods = await this.foodsRepository.listCommonFoods();
-    return foods.map(food => localizeFood(food, language));
+    const foods = await this.foodsRepository.listFoods(
+      COMMON_FOODS.map(food => food.details.id),
+    );
+    return orderBy(foods, ['popularity'], ['desc']).map(food =>
+      localizeFood(food, language),
+    );
   }
 
   async getFoodByBarcode(
@@ -119,5 +112,24 @@ export class FoodsService {
       );
     }
     return applyCorrection(product, customFoods, language);
+  }
+
+  /** The user's custom foods, then the catalog. A correction replaces the food that it corrects. */
+  private async listMatchingFoods(
+    userId: string,
+    query: ParsedQuery,
+    language: string,
+  ): Promise<Food[]> {
+    const customFoods = await this.foodsRepository.listCustomFoods(userId);
+    const catalogFoods = await this.foodSearchService.searchCatalog(
+      userId,
+      query,
+      language,
+    );
+    const foods = [
+      ...rankCustomFoods(customFoods.map(convertCustomFood), query),
+      ...catalogFoods.map(food => applyCorrection(food, customFoods, language)),
+    ];
+    return uniqBy(foods, food => food.id).slice(0, MAX_RESULT_COUNT);
   }
 }

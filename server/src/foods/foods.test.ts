@@ -146,6 +146,16 @@ describe('GET /foods/common', () => {
     expect(body.filter(food => !food.id.startsWith('common:'))).toEqual([]);
   });
 
+  it('lists a staple before its variants', async () => {
+    const user = await server.createUser();
+
+    const { body } = await user.api.get('/foods/common');
+
+    expect(body.find(food => food.name.includes('milk')).id).toBe(
+      'common:semi-skimmed-milk',
+    );
+  });
+
   it('includes other languages and regional names as search terms', async () => {
     const user = await server.createUser();
 

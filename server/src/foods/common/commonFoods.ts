@@ -56,7 +56,7 @@ function parseCommonFood(row: CommonFoodRow): CommonFood {
       servingG: portions[0]?.amount ?? null,
       portions,
       picture: selectFoodPicture(name),
-      popularity: STAPLE_SLUGS.has(slug) ? 1 : 0,
+      popularity: STAPLE_SLUGS.toReversed().indexOf(slug) + 1,
     },
   };
 }

@@ -1,51 +1,80 @@
 import { Injectable } from '@nestjs/common';
-import { uniqBy } from 'es-toolkit';
+import { isEqual, sortBy, uniq, uniqBy, uniqWith } from 'es-toolkit';
 import type { CatalogFood } from '../catalogFood.ts';
 import { FoodSearchRepository } from './foodSearch.repository.ts';
+import { FoodWordsRepository } from './foodWords.repository.ts';
 import { rankCatalogFoods } from './rankFoods.ts';
 import {
+  listRewriteCandidates,
+  removeLeadingQuantity,
+  rewriteWords,
+} from './rewriteQuery.ts';
+import {
+  type Correction,
   getMaxEditCount,
-  type SearchTerm,
+  type ParsedQuery,
   splitQueryWords,
 } from './searchTerms.ts';
 
+const MIN_LENGTH_FOR_PREFIX_TYPO = 5;
+
 @Injectable()
 export class FoodSearchService {
-  constructor(private readonly foodSearchRepository: FoodSearchRepository) {}
+  constructor(
+    private readonly foodSearchRepository: FoodSearchRepository,
+    private readonly foodWordsRepository: FoodWordsRepository,
+  ) {}
 
-  /** Only a word that no generic food has gets corrections: "batter" never finds butter. */
-  async parseQuery(query: string): Promise<SearchTerm[]> {
-    const words = splitQueryWords(query);
-    const unknownWords = await this.foodSearchRepository.listUnknownWords(
-      words.filter(word => getMaxEditCount(word) > 0),
-    );
-    const terms: SearchTerm[] = [];
-    for (const word of words) {
-      const corrections = unknownWords.includes(word)
-        ? await this.foodSearchRepository.listCorrections(
-            word,
-            getMaxEditCount(word),
-          )
-        : [];
-      terms.push({ word, corrections });
+  /** Returns the text as typed and, where it differs, as the catalog would spell it. */
+  async parseQuery(text: string): Promise<ParsedQuery> {
+    const typedWords = splitQueryWords(text);
+    if (typedWords.length === 0) {
+      return [];
     }
-    return terms;
+    const nameWords = splitQueryWords(removeLeadingQuantity(text));
+    const knownWords = await this.foodWordsRepository.listKnownWords(
+      listRewriteCandidates(nameWords),
+    );
+    const variants = uniqWith(
+      [typedWords, rewriteWords(nameWords, new Set(knownWords))],
+      isEqual,
+    );
+
+    const correctionsByWord = new Map<string, Correction[]>();
+    const allWords = uniq(variants.flat());
+    const unknownWords =
+      await this.foodWordsRepository.listUnknownPrefixes(allWords);
+    for (const word of allWords) {
+      correctionsByWord.set(
+        word,
+        await this.listCorrections(word, !unknownWords.includes(word)),
+      );
+    }
+    return variants.map(words =>
+      words.map(word => ({
+        word,
+        corrections: correctionsByWord.get(word) ?? [],
+      })),
+    );
   }
 
   async searchCatalog(
     userId: string,
-    terms: SearchTerm[],
+    query: ParsedQuery,
     language: string,
   ): Promise<CatalogFood[]> {
+    if (query.length === 0) {
+      return [];
+    }
     const [loggedFoods, genericFoods, products] = await Promise.all([
-      this.foodSearchRepository.listLoggedFoods(userId, terms),
-      this.foodSearchRepository.listGenericFoods(terms),
-      this.foodSearchRepository.listProducts(terms),
+      this.foodSearchRepository.listLoggedFoods(userId, query),
+      this.foodSearchRepository.listGenericFoods(query),
+      this.foodSearchRepository.listProducts(query),
     ]);
     return rankCatalogFoods(
       uniqBy([...loggedFoods, ...genericFoods, ...products], food => food.id),
       {
-        terms,
+        query,
         language,
         loggedFoodIds: new Set(loggedFoods.map(food => food.id)),
       },
@@ -53,12 +82,42 @@ export class FoodSearchService {
   }
 
   async searchGenericFoods(
-    terms: SearchTerm[],
+    query: ParsedQuery,
     language: string,
   ): Promise<CatalogFood[]> {
+    if (query.length === 0) {
+      return [];
+    }
     return rankCatalogFoods(
-      await this.foodSearchRepository.listGenericFoods(terms),
-      { terms, language },
+      await this.foodSearchRepository.listGenericFoods(query),
+      { query, language },
     );
+  }
+
+  private async listCorrections(
+    word: string,
+    isKnown: boolean,
+  ): Promise<Correction[]> {
+    const maxEditCount = getMaxEditCount(word);
+    if (maxEditCount === 0) {
+      return [];
+    }
+    if (isKnown) {
+      // Publishers misspell long words too ("spagetti"), but "batter" is not a misspelled "butter".
+      return maxEditCount > 1
+        ? this.foodWordsRepository.listCommonSpellings(word)
+        : [];
+    }
+    // Stemming turns "turky" into "turki", which is further from "turkey".
+    const spellings = uniq([word, word.replace(/i$/, 'y')]);
+    const similarWords = await Promise.all(
+      spellings.map(spelling =>
+        this.foodWordsRepository.listSimilarWords(spelling, maxEditCount),
+      ),
+    );
+    const corrections = sortBy(similarWords.flat(), ['editCount']);
+    return corrections.length > 0 || word.length < MIN_LENGTH_FOR_PREFIX_TYPO
+      ? corrections
+      : this.foodWordsRepository.listCommonCompletions(word);
   }
 }

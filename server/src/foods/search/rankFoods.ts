@@ -1,25 +1,26 @@
 import { type Food, splitSearchWords } from '@sorrel/domain';
-import { type CatalogFood, type FoodKind } from '../catalogFood.ts';
+import type { CatalogFood, FoodKind } from '../catalogFood.ts';
 import { listSignificantWords, scoreName } from './scoreName.ts';
-import type { SearchTerm } from './searchTerms.ts';
+import type { ParsedQuery } from './searchTerms.ts';
 
 const KIND_POINTS: Record<FoodKind, number> = {
   common: 8,
   plain: 0,
   dish: -2,
-  product: -24,
+  product: -32,
 };
 /** Larger than any other difference, so that logged foods come first. */
 const LOGGED_POINTS = 1000;
-const STAPLE_POINTS = 2;
-const NAMED_BRAND_POINTS = 12;
-const POINTS_PER_TENFOLD_SCANS = 3;
-const SYNONYM_PENALTY = 1;
+const NAMED_BRAND_POINTS = 26;
+const POINTS_PER_TENFOLD_POPULARITY = 2;
+/** For a synonym that shortens the name, as "rice" does "White rice, cooked". */
+const SHORT_NAME_PENALTY = 1;
+const SYNONYM_PENALTY = 5;
 const FOREIGN_NAME_PENALTY = 9;
 const DUPLICATE_KCAL_TOLERANCE = { ratio: 0.2, kcal: 10 };
 
 type RankingContext = {
-  terms: SearchTerm[];
+  query: ParsedQuery;
   language: string;
   loggedFoodIds?: ReadonlySet<string>;
 };
@@ -35,37 +36,42 @@ function sortByScore<Item>(
     .map(({ item }) => item);
 }
 
-function scorePopularity({ kind, popularity }: CatalogFood): number {
-  return kind === 'product'
-    ? Math.log10(1 + popularity) * POINTS_PER_TENFOLD_SCANS
-    : popularity * STAPLE_POINTS;
-}
-
-function scoreFood(
+function scoreBestName(
   food: CatalogFood,
-  { terms, language, loggedFoodIds }: RankingContext,
+  brandWords: string[],
+  { query, language }: RankingContext,
 ): number {
-  const brandWords = splitSearchWords(food.brand ?? '');
-  const nameScore = Math.max(
-    scoreName(terms, food.name, brandWords),
+  const nameScore = scoreName(query, food.name, brandWords);
+  const synonymPenalty =
+    nameScore > -Infinity ? SHORT_NAME_PENALTY : SYNONYM_PENALTY;
+  return Math.max(
+    nameScore,
     ...food.synonyms.map(
-      synonym => scoreName(terms, synonym, brandWords) - SYNONYM_PENALTY,
+      synonym => scoreName(query, synonym, brandWords) - synonymPenalty,
     ),
     ...Object.entries(food.localizedNames).map(
       ([nameLanguage, name]) =>
-        scoreName(terms, name, brandWords) -
+        scoreName(query, name, brandWords) -
         (nameLanguage === language ? 0 : FOREIGN_NAME_PENALTY),
     ),
   );
+}
+
+function scoreFood(food: CatalogFood, context: RankingContext): number {
+  const brandWords = splitSearchWords(food.brand ?? '');
+  const queryWords = context.query.flat().map(term => term.word);
   const isBrandNamed =
     brandWords.length > 0 &&
-    brandWords.every(word => terms.some(term => term.word === word));
+    brandWords.every(word => queryWords.includes(word));
+  const isOnlyBrandNamed =
+    isBrandNamed &&
+    context.query[0]?.every(term => brandWords.includes(term.word));
   return (
-    nameScore +
+    (isOnlyBrandNamed ? 0 : scoreBestName(food, brandWords, context)) +
     KIND_POINTS[food.kind] +
-    scorePopularity(food) +
+    Math.log10(1 + food.popularity) * POINTS_PER_TENFOLD_POPULARITY +
     (isBrandNamed ? NAMED_BRAND_POINTS : 0) +
-    (loggedFoodIds?.has(food.id) ? LOGGED_POINTS : 0)
+    (context.loggedFoodIds?.has(food.id) ? LOGGED_POINTS : 0)
   );
 }
 
@@ -99,7 +105,7 @@ function removeDuplicates(foods: CatalogFood[]): CatalogFood[] {
   });
 }
 
-/** The foods that match every term, best first, without near-duplicates. */
+/** The foods that match the query, best first, without near-duplicates. */
 export function rankCatalogFoods(
   foods: CatalogFood[],
   context: RankingContext,
@@ -107,9 +113,9 @@ export function rankCatalogFoods(
   return removeDuplicates(sortByScore(foods, food => scoreFood(food, context)));
 }
 
-/** The foods that match every term, best first. */
-export function rankCustomFoods(foods: Food[], terms: SearchTerm[]): Food[] {
+/** The foods that match the query, best first. */
+export function rankCustomFoods(foods: Food[], query: ParsedQuery): Food[] {
   return sortByScore(foods, food =>
-    scoreName(terms, food.name, splitSearchWords(food.brand ?? '')),
+    scoreName(query, food.name, splitSearchWords(food.brand ?? '')),
   );
 }

@@ -5,6 +5,8 @@ import { STOP_WORD_TEXT } from './vocabulary.data.ts';
 export const STOP_WORDS = new Set(splitSearchWords(STOP_WORD_TEXT));
 
 const MAX_TERM_COUNT = 8;
+const MIN_TERM_COUNT_TO_RELAX = 3;
+const MAX_CORRECTED_WORD_LENGTH = 40;
 const MIN_LENGTH_FOR_ONE_TYPO = 4;
 const MIN_LENGTH_FOR_TWO_TYPOS = 7;
 
@@ -12,6 +14,9 @@ export type Correction = { word: string; editCount: number };
 
 /** One word of a query. It matches words that start with it, and its corrections. */
 export type SearchTerm = { word: string; corrections: Correction[] };
+
+/** Variants of one query, the likeliest first. A food must match every term of one variant. */
+export type ParsedQuery = SearchTerm[][];
 
 /** Drops stop words, except the last word, which may be the start of another. */
 export function splitQueryWords(query: string): string[] {
@@ -24,7 +29,11 @@ export function splitQueryWords(query: string): string[] {
 }
 
 export function getMaxEditCount(word: string): number {
-  if (word.length < MIN_LENGTH_FOR_ONE_TYPO || /\d/.test(word)) {
+  if (
+    word.length < MIN_LENGTH_FOR_ONE_TYPO ||
+    word.length > MAX_CORRECTED_WORD_LENGTH ||
+    /\d/.test(word)
+  ) {
     return 0;
   }
   return word.length < MIN_LENGTH_FOR_TWO_TYPOS ? 1 : 2;
@@ -45,19 +54,9 @@ export function listTranspositions(word: string): string[] {
     );
 }
 
-/** A tsquery that requires every term. Search words hold only letters and digits, so need no escaping. */
-export function formatTsQuery(terms: SearchTerm[]): string {
-  return terms
-    .map(({ word, corrections }) =>
-      [`${word}:*`, ...corrections.map(correction => correction.word)].join(
-        ' | ',
-      ),
-    )
-    .map(alternatives => `(${alternatives})`)
-    .join(' & ');
-}
-
-/** A tsquery that requires every term as a whole word. */
-export function formatExactTsQuery(terms: SearchTerm[]): string {
-  return terms.map(term => term.word).join(' & ');
+/** For a long query that nothing matches: its variants with one term left out, the last term first. */
+export function relaxQuery([terms = []]: ParsedQuery): ParsedQuery {
+  return terms.length < MIN_TERM_COUNT_TO_RELAX
+    ? []
+    : terms.map((_, index) => terms.toSpliced(index, 1)).reverse();
 }
