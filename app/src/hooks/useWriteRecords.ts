@@ -9,6 +9,8 @@ import type { RecordStore } from '../storage/RecordStore';
 type WriteOptions = {
   /** Shown in a toast whose Undo restores the previous records. */
   undoMessage?: string;
+  /** Skips the haptic, for writes made on every keystroke. */
+  isSilent?: boolean;
 };
 
 /** Returns whether the writes were stored. After a failure the caller keeps its form open. */
@@ -36,7 +38,7 @@ export function useWriteRecords(): WriteRecords {
   const showToast = useToast();
 
   return useCallback<WriteRecords>(
-    function writeRecords(writes, { undoMessage } = {}) {
+    function writeRecords(writes, { undoMessage, isSilent } = {}) {
       try {
         const undoWrites = undoMessage ? buildUndoWrites(records, writes) : [];
         records.writeRecords(writes);
@@ -54,7 +56,9 @@ export function useWriteRecords(): WriteRecords {
         showToast({ message: t('common.errors.saveFailed') });
         return false;
       }
-      haptics.playLightImpact();
+      if (!isSilent) {
+        haptics.playLightImpact();
+      }
       return true;
     },
     [haptics, records, showToast, t],

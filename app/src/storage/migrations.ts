@@ -25,6 +25,9 @@ export const USER_MIGRATIONS: Migration[] = [
     'CREATE INDEX records_by_date ON records (type, date, id)',
     'CREATE INDEX records_by_sync_state ON records (sync_state)',
     ...HEALTH_CONNECT_TABLES,
+    `CREATE INDEX workouts_by_state
+       ON records (type, json_extract(data, '$.state'), date, json_extract(data, '$.startedAt'))
+       WHERE type = 'workout'`,
     `CREATE TABLE cached_foods (
        id TEXT PRIMARY KEY,
        is_common INTEGER NOT NULL,

@@ -10,4 +10,5 @@ export * from './weeklyTotals.ts';
 export * from './workout.ts';
 export * from './workoutEstimates.ts';
 export * from './workoutSets.ts';
+export * from './workoutStart.ts';
 export * from './workoutTransitions.ts';

@@ -39,6 +39,16 @@ export function appendSet(sets: readonly WorkoutSet[]): WorkoutSet[] {
   ];
 }
 
+/** Adds an empty warm-up set after the leading warm-up sets. */
+export function addWarmUpSet(sets: readonly WorkoutSet[]): WorkoutSet[] {
+  const warmUpSets = takeWhile(sets, set => set.isWarmUp);
+  return [
+    ...warmUpSets,
+    ...createSets(1, { isWarmUp: true }),
+    ...sets.slice(warmUpSets.length),
+  ];
+}
+
 /** The 1-based number of each working set, and `null` for each warm-up set. */
 export function listSetNumbers(sets: readonly WorkoutSet[]): (number | null)[] {
   let workingSetCount = 0;

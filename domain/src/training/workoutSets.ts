@@ -1,3 +1,4 @@
+import { secondsInMinute } from 'date-fns/constants';
 import { range, sumBy } from 'es-toolkit';
 import type { Exercise, ExerciseMeasure } from './exercise.ts';
 import type { SetField, WorkoutExercise, WorkoutSet } from './workout.ts';
@@ -35,6 +36,24 @@ export function createWorkoutExercise(
   restSeconds: number = category === 'strength' ? DEFAULT_REST_SECONDS : 0,
 ): WorkoutExercise {
   return { exerciseId: id, name, sets, restSeconds, notes: null };
+}
+
+/** The exercises of a workout logged by duration alone: one timed set of `activity`, if it has one. */
+export function createActivityExercises(
+  activity: Exercise | null,
+  durationMin: number,
+): WorkoutExercise[] {
+  return activity?.measure === 'seconds'
+    ? [
+        createWorkoutExercise(
+          activity,
+          createSets(1, {
+            seconds: durationMin * secondsInMinute,
+            isDone: true,
+          }),
+        ),
+      ]
+    : [];
 }
 
 /** The fields that `measure` records, plus any that a set has a value for. */

@@ -1,0 +1,111 @@
+import {
+  type Exercise,
+  type ExerciseMeasure,
+  findBestSet,
+  listPersonalRecords,
+  type SetMetric,
+} from '@sorrel/domain';
+import { type ReactNode, useCallback, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../context/FormatContext';
+import { useSetFormat } from '../../hooks/exercises/useSetFormat';
+import { useToday } from '../../hooks/useClock';
+import { useWorkoutQuery } from '../../hooks/workouts/useWorkouts';
+import {
+  listExerciseHistory,
+  type LoggedExercise,
+} from '../../storage/workoutQueries';
+import { Button } from '../Button';
+import { FigureRow } from '../layout/FigureRow';
+import { ListCard } from '../layout/ListCard';
+import { ListRow } from '../layout/ListRow';
+import { SectionHeader } from '../layout/SectionHeader';
+import { Tile } from '../Picture';
+import { ProgressChart } from './ProgressChart';
+
+const MAX_CHART_POINT_COUNT = 30;
+const PAGE_SIZE = 10;
+const CHART_METRICS: Record<ExerciseMeasure, SetMetric> = {
+  load_reps: 'oneRepMaxKg',
+  reps: 'reps',
+  seconds: 'seconds',
+  load_seconds: 'loadKg',
+};
+
+function HistoryList({ history }: { history: LoggedExercise[] }): ReactNode {
+  const { t } = useTranslation();
+  const { formatRelativeDate } = useFormat();
+  const { formatSets } = useSetFormat();
+  const today = useToday();
+  const [rowCount, setRowCount] = useState(PAGE_SIZE);
+  return (
+    <>
+      <SectionHeader title={t('workouts.sections.history')} />
+      <ListCard>
+        {history.slice(0, rowCount).map(({ date, sets, notes }, index) => (
+          <ListRow
+            key={index}
+            title={formatRelativeDate(date, today)}
+            subtitle={
+              notes ? `${formatSets(sets)}\n${notes}` : formatSets(sets)
+            }
+          />
+        ))}
+      </ListCard>
+      {history.length > rowCount && (
+        <Button
+          label={t('workouts.showMore')}
+          variant="text"
+          onPress={() => setRowCount(rowCount + PAGE_SIZE)}
+        />
+      )}
+    </>
+  );
+}
+
+export function ExerciseProgress({
+  exercise: { id, name, measure },
+}: {
+  exercise: Exercise;
+}): ReactNode {
+  const { t } = useTranslation();
+  const { formatRecord } = useSetFormat();
+  const history = useWorkoutQuery(
+    useCallback(
+      ({ database }) => listExerciseHistory(database, { exerciseId: id, name }),
+      [id, name],
+    ),
+  );
+  const records = listPersonalRecords(history.flatMap(entry => entry.sets));
+  const metric = CHART_METRICS[measure];
+  const points = history
+    .slice(0, MAX_CHART_POINT_COUNT)
+    .flatMap(({ date, sets }) => {
+      const bestSet = findBestSet(sets, metric);
+      return bestSet ? { date, value: bestSet.value } : [];
+    });
+
+  return (
+    <>
+      <SectionHeader title={t('exercises.progress.title')} />
+      <ProgressChart metric={metric} points={points.reverse()} />
+      <ListCard>
+        {records.length === 0 && (
+          <ListRow
+            leading={<Tile picture="chartUp" />}
+            title={t('exercises.progress.emptyTitle')}
+            subtitle={t('exercises.progress.emptyMessage')}
+          />
+        )}
+        {records.map(record => (
+          <FigureRow
+            key={record.metric}
+            label={t(`exercises.records.${record.metric}`)}
+            value={formatRecord(record)}
+          />
+        ))}
+      </ListCard>
+      {history.length > 0 && <HistoryList history={history} />}
+    </>
+  );
+}

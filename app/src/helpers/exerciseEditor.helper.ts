@@ -1,0 +1,66 @@
+import type { WorkoutExercise, WorkoutSet } from '@sorrel/domain';
+
+type ExerciseStore = {
+  getExercises: () => WorkoutExercise[];
+  /** Returns whether the exercises were stored. */
+  setExercises: (exercises: WorkoutExercise[]) => boolean;
+};
+
+/** Reads its store on each call, so its identity never changes and memoized rows stay memoized. */
+export type ExerciseEditor = ExerciseStore & {
+  patchExercise: (
+    exerciseIndex: number,
+    patch: Partial<WorkoutExercise>,
+  ) => boolean;
+  getSets: (exerciseIndex: number) => WorkoutSet[];
+  updateSets: (
+    exerciseIndex: number,
+    getNextSets: (sets: WorkoutSet[]) => WorkoutSet[],
+  ) => boolean;
+  /** The rows that show text which is not a valid value. */
+  invalidRowIds: Set<string>;
+};
+
+export function createExerciseEditor({
+  getExercises,
+  setExercises,
+}: ExerciseStore): ExerciseEditor {
+  const getSets: ExerciseEditor['getSets'] = exerciseIndex =>
+    getExercises()[exerciseIndex]?.sets ?? [];
+  const patchExercise: ExerciseEditor['patchExercise'] = (
+    exerciseIndex,
+    patch,
+  ) =>
+    setExercises(
+      getExercises().map((exercise, index) =>
+        index === exerciseIndex ? { ...exercise, ...patch } : exercise,
+      ),
+    );
+
+  return {
+    getExercises,
+    setExercises,
+    patchExercise,
+    getSets,
+    updateSets: (exerciseIndex, getNextSets) =>
+      patchExercise(exerciseIndex, {
+        sets: getNextSets(getSets(exerciseIndex)),
+      }),
+    invalidRowIds: new Set(),
+  };
+}
+
+export function removeItem<Item>(
+  items: readonly Item[],
+  index: number,
+): Item[] {
+  return [...items.slice(0, index), ...items.slice(index + 1)];
+}
+
+export function insertItem<Item>(
+  items: readonly Item[],
+  index: number,
+  item: Item,
+): Item[] {
+  return [...items.slice(0, index), item, ...items.slice(index)];
+}

@@ -1,0 +1,51 @@
+import { DEFAULT_REST_SECONDS, type WorkoutExercise } from '@sorrel/domain';
+import { useMemo } from 'react';
+import { useDependencies } from '../../context/AppContext';
+import type { ExerciseEditorValue } from '../../context/ExerciseEditorContext';
+import { useUser } from '../../context/SessionContext';
+import { createExerciseEditor } from '../../helpers/exerciseEditor.helper';
+import { useWriteRecords } from '../useWriteRecords';
+import { useRestTimer } from './useRestTimer';
+
+/** An editor that stores every change to workout `workoutId` at once. */
+export function useWorkoutLogEditor(workoutId: string): ExerciseEditorValue {
+  const { records } = useUser().storage;
+  const { haptics } = useDependencies();
+  const writeRecords = useWriteRecords();
+  const restTimer = useRestTimer();
+
+  return useMemo(() => {
+    const editor = createExerciseEditor({
+      getExercises: () =>
+        records.getRecord('workout', workoutId)?.exercises ?? [],
+      setExercises(exercises) {
+        const workout = records.getRecord('workout', workoutId);
+        return (
+          workout?.state === 'in_progress' &&
+          writeRecords(
+            [
+              {
+                type: 'workout',
+                id: workoutId,
+                data: { ...workout, exercises },
+              },
+            ],
+            { isSilent: true },
+          )
+        );
+      },
+    });
+
+    function onSetCompleted(exercise: WorkoutExercise): void {
+      haptics.playLightImpact();
+      const restSeconds = exercise.restSeconds ?? DEFAULT_REST_SECONDS;
+      if (restSeconds > 0) {
+        restTimer.startRest(workoutId, restSeconds);
+      } else {
+        restTimer.stopRest();
+      }
+    }
+
+    return { ...editor, log: { workoutId, onSetCompleted } };
+  }, [haptics, records, restTimer, workoutId, writeRecords]);
+}

@@ -1,0 +1,76 @@
+import { estimateDurationMin } from '@sorrel/domain';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { Screen } from '../../components/layout/Screen';
+import { ScreenHeader } from '../../components/layout/ScreenHeader';
+import { ExerciseCards } from '../../components/workoutLog/ExerciseCards';
+import {
+  WorkoutNotesField,
+  WorkoutTimingFields,
+  WorkoutTitleField,
+} from '../../components/workouts/WorkoutFields';
+import { ExerciseEditorContext } from '../../context/ExerciseEditorContext';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { useDraftExercises } from '../../hooks/workouts/useDraftExercises';
+import { useSaveWorkout } from '../../hooks/workouts/useSaveWorkout';
+import { useSetValidation } from '../../hooks/workouts/useSetValidation';
+import { useWorkoutForm } from '../../hooks/workouts/useWorkoutForm';
+import type { WorkoutsScreenProps } from '../../types/routes/workouts.type';
+
+export function WorkoutEditorScreen({
+  navigation,
+  route,
+}: WorkoutsScreenProps<'WorkoutEditor'>): ReactNode {
+  const { t } = useTranslation();
+  const { mode, workoutId, workout } = route.params;
+  const saveWorkout = useSaveWorkout();
+  const {
+    exercises,
+    editor,
+    isDirty: hasEditedExercises,
+  } = useDraftExercises(workout.exercises);
+  const validateSets = useSetValidation(editor);
+  const isDurationEstimated =
+    workout.state !== 'done' && hasEditedExercises && exercises.length > 0;
+  const durationMin = isDurationEstimated
+    ? estimateDurationMin(exercises)
+    : workout.durationMin;
+  const form = useWorkoutForm(
+    { ...workout, exercises, durationMin },
+    { isKcalEstimated: mode === 'log' },
+  );
+  const leaveScreen = useLeaveGuard(form.isDirty || hasEditedExercises);
+
+  function handleSave(): void {
+    const result = form.validateForm();
+    if (!result || !validateSets() || !saveWorkout(workoutId, result)) {
+      return;
+    }
+    if (mode === 'edit') {
+      leaveScreen();
+    } else {
+      leaveScreen(() =>
+        navigation.popTo('Workouts', {
+          section: mode === 'log' ? 'history' : 'planned',
+        }),
+      );
+    }
+  }
+
+  return (
+    <Screen
+      header={
+        <ScreenHeader title={t(`workouts.editor.${mode}`)} leading="close" />
+      }
+      footer={<Button label={t('common.save')} onPress={handleSave} />}
+    >
+      <WorkoutTitleField form={form} />
+      <WorkoutTimingFields form={form} />
+      <ExerciseEditorContext value={editor}>
+        <ExerciseCards exercises={exercises} />
+      </ExerciseEditorContext>
+      <WorkoutNotesField form={form} />
+    </Screen>
+  );
+}

@@ -1,0 +1,77 @@
+import type {
+  DateRange,
+  ExerciseReference,
+  LocalDate,
+  Workout,
+  WorkoutExercise,
+} from '@sorrel/domain';
+import type { SqlDatabase } from '../types/device.type';
+
+export type WorkoutRecord = Workout & { id: string };
+export type LoggedExercise = WorkoutExercise & {
+  workoutId: string;
+  date: LocalDate;
+};
+
+export type WorkoutQuery = Partial<DateRange> & {
+  state: Workout['state'];
+  isNewestFirst?: boolean;
+  limit?: number;
+};
+
+// SQLite uses the `workouts_by_state` index only for these exact expressions.
+const STATE = "json_extract(data, '$.state')";
+const STARTED_AT = "json_extract(data, '$.startedAt')";
+
+/** Sorted by date, then start time. The cost depends on the rows returned, not on the size of the history. */
+export function listWorkouts(
+  database: SqlDatabase,
+  {
+    state,
+    start = '0000-01-01',
+    end = '9999-12-31',
+    isNewestFirst,
+    limit = -1,
+  }: WorkoutQuery,
+): WorkoutRecord[] {
+  const direction = isNewestFirst ? 'DESC' : 'ASC';
+  return database
+    .execute<{ id: string; data: string }>(
+      `SELECT id, data FROM records
+       WHERE type = 'workout' AND ${STATE} = ? AND date BETWEEN ? AND ?
+       ORDER BY date ${direction}, ${STARTED_AT} ${direction} LIMIT ?`,
+      [state, start, end, limit],
+    )
+    .map(({ id, data }) => ({ ...JSON.parse(data), id }));
+}
+
+/** Two phones can each start a workout while offline; the later one is returned. */
+export function findRunningWorkout(
+  database: SqlDatabase,
+): WorkoutRecord | undefined {
+  return listWorkouts(database, {
+    state: 'in_progress',
+    isNewestFirst: true,
+    limit: 1,
+  })[0];
+}
+
+/** The exercise's entries in done workouts, newest first. Names are compared when either side has no id. */
+export function listExerciseHistory(
+  database: SqlDatabase,
+  { exerciseId, name }: ExerciseReference,
+  limit = -1,
+): LoggedExercise[] {
+  // `instr` skips most workouts without parsing their JSON.
+  return database
+    .execute<{ workoutId: string; date: LocalDate; json: string }>(
+      `SELECT records.id AS workoutId, date, exercise.value AS json
+       FROM records, json_each(data, '$.exercises') AS exercise
+       WHERE records.type = 'workout' AND ${STATE} = 'done'
+         AND (instr(data, json_quote(?1)) OR instr(data, json_quote(?2)))
+         AND coalesce(exercise.value ->> 'exerciseId' = ?1, exercise.value ->> 'name' = ?2)
+       ORDER BY date DESC, ${STARTED_AT} DESC LIMIT ?3`,
+      [exerciseId, name, limit],
+    )
+    .map(({ json, ...workout }) => ({ ...JSON.parse(json), ...workout }));
+}
