@@ -47,6 +47,8 @@ export class Database implements OnApplicationShutdown {
       connectionString: databaseUrl,
       connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
       types: typeParsers,
+      // Cost estimates grow with the tables and would start JIT compilation for short index scans.
+      options: '-c jit=off',
       ...poolConfig,
     });
     // An `error` event without a listener ends the process. The pool replaces the connection.
