@@ -1,9 +1,5 @@
 import { clamp } from 'es-toolkit';
-import {
-  countDaysBetween,
-  DAYS_PER_WEEK,
-  type LocalDate,
-} from '../dates/localDate.ts';
+import { addDays, DAYS_PER_WEEK, type LocalDate } from '../dates/localDate.ts';
 import {
   calculateGoalKcal,
   isWeightLossAllowed,
@@ -75,15 +71,14 @@ function resizeTargets(targets: Targets, kcal: number): Targets {
   };
 }
 
-/** Whether a week has passed since the user last answered a suggestion. */
-export function isSuggestionDue(
+/** A week after the user last answered a suggestion, or `today` once that has passed. */
+export function getNextSuggestionDate(
   { suggestionAnsweredOn }: Profile,
   today: LocalDate,
-): boolean {
-  return (
-    suggestionAnsweredOn === null ||
-    countDaysBetween(suggestionAnsweredOn, today) >= DAYS_PER_WEEK
-  );
+): LocalDate {
+  const nextDate =
+    suggestionAnsweredOn && addDays(suggestionAnsweredOn, DAYS_PER_WEEK);
+  return nextDate && nextDate > today ? nextDate : today;
 }
 
 /** Returns `null` when data is lacking, no suggestion is due, or `targets` already fit. */
@@ -94,7 +89,10 @@ export function suggestTargets({
   weightKg,
   today,
 }: SuggestionInputs): TargetSuggestion | null {
-  if (!estimate.hasEnoughData || !isSuggestionDue(profile, today)) {
+  if (
+    !estimate.hasEnoughData ||
+    getNextSuggestionDate(profile, today) > today
+  ) {
     return null;
   }
   const goal = getEffectiveGoal(profile, weightKg);

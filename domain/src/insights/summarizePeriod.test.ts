@@ -6,7 +6,11 @@ import {
   buildWorkout,
 } from '../../test/builders.ts';
 import { summarizeDay } from '../nutrition/summarizeDay.ts';
-import { calculateAverageWaterMl, summarizePeriod } from './summarizePeriod.ts';
+import {
+  listWaterDays,
+  summarizePeriod,
+  summarizeWater,
+} from './summarizePeriod.ts';
 
 const today = '2027-01-08';
 
@@ -68,7 +72,11 @@ describe('summarizePeriod', () => {
   });
 });
 
-describe('calculateAverageWaterMl', () => {
+describe('summarizeWater', () => {
+  const days = ['2027-01-02', '2027-01-03', '2027-01-07', today].map(date =>
+    buildDay(date, 0),
+  );
+
   it('averages the daily totals of finished days with a log', () => {
     const logs = [
       buildWaterLog({ date: '2027-01-02', ml: 1000 }),
@@ -77,10 +85,10 @@ describe('calculateAverageWaterMl', () => {
       buildWaterLog({ date: today, ml: 250 }),
     ];
 
-    expect(calculateAverageWaterMl(logs, today)).toBe(1750);
+    expect(summarizeWater(listWaterDays(days, logs), today).ml).toBe(1750);
   });
 
-  it('returns 0 for no logs', () => {
-    expect(calculateAverageWaterMl([], today)).toBe(0);
+  it('returns null for no logs', () => {
+    expect(summarizeWater(listWaterDays(days, []), today)).toBeNull();
   });
 });

@@ -22,6 +22,9 @@ export type PeriodSummary = {
   targets: Pick<Targets, 'proteinG' | 'carbsG' | 'fatG'>;
 };
 
+type WaterDay = { date: LocalDate; ml: number; targetMl: number };
+type WaterSummary = Omit<WaterDay, 'date'> & Pick<PeriodSummary, 'isTodayOnly'>;
+
 /** Today is unfinished and would lower an average, so it counts only when it is the sole logged day. */
 function listAveragedDays<Day extends { date: LocalDate }>(
   loggedDays: Day[],
@@ -64,18 +67,33 @@ export function summarizePeriod(
   };
 }
 
-/** The daily average over the days that have a log, or 0 when none has. */
-export function calculateAverageWaterMl(
+export function listWaterDays(
+  days: readonly { date: LocalDate; targets: Targets }[],
   logs: readonly WaterLog[],
+): WaterDay[] {
+  const logsByDate = groupBy(logs, log => log.date);
+  return days.map(({ date, targets }) => ({
+    date,
+    ml: sumBy(logsByDate[date] ?? [], log => log.ml),
+    targetMl: targets.waterMl,
+  }));
+}
+
+/** Daily averages over the days that have a log, or `null` when none has. */
+export function summarizeWater(
+  days: readonly WaterDay[],
   today: LocalDate,
-): number {
-  const days = Object.entries(groupBy(logs, log => log.date)).map(
-    ([date, dayLogs]) => ({
-      date,
-      ml: sumBy(dayLogs, log => log.ml),
-    }),
+): WaterSummary | null {
+  const loggedDays = listAveragedDays(
+    days.filter(day => day.ml > 0),
+    today,
   );
-  return days.length > 0
-    ? meanBy(listAveragedDays(days, today), day => day.ml)
-    : 0;
+  if (loggedDays.length === 0) {
+    return null;
+  }
+  return {
+    ml: meanBy(loggedDays, day => day.ml),
+    targetMl: meanBy(loggedDays, day => day.targetMl),
+    isTodayOnly: loggedDays.every(day => day.date === today),
+  };
 }
