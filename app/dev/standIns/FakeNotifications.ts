@@ -66,6 +66,12 @@ export class FakeNotifications implements Notifications {
     this.eventHandler = handler;
   }
 
+  /** Revokes the permission and sets how the user answers the next dialog. */
+  resetPermission(answer: 'allow' | 'deny'): void {
+    this.isPermissionGranted = false;
+    this.permissionAnswer = answer;
+  }
+
   /** Displays the notifications that are due at `nowMs` and removes those that timed out. */
   async deliverDueNotifications(nowMs: number): Promise<void> {
     const [due, pending] = partition(this.pending, ({ atMs }) => atMs <= nowMs);

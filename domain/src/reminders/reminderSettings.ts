@@ -48,6 +48,10 @@ export const DEFAULT_REMINDER_SETTINGS: ReminderSettings = {
   workout: createDisabledSchedule('17:30'),
 };
 
+export function hasEnabledReminder(settings: ReminderSettings): boolean {
+  return REMINDER_KINDS.some(kind => settings[kind].isEnabled);
+}
+
 /** The times of one day. Empty when `repeat.endTime` is before `time`. */
 export function listReminderTimes({
   time,
