@@ -47,10 +47,10 @@ test('group feed and members', async ({ page }) => {
   await captureScreen(page, 'groups-feed-report');
 
   await pressControl(page, 'Spam or advertising');
-  await captureWhenVisible(page, /Thanks for your report/, 'feed-reported');
+  await captureWhenVisible(page, /^Reported/, 'feed-reported');
 
   await pressControl(page, 'Members', 'tab');
-  await expect(page.getByText(/Thanks for your report/)).toBeHidden();
+  await expect(page.getByText(/^Reported/)).toBeHidden();
   await captureScreen(page, 'groups-members');
 
   await pressControl(page, 'Invite friends');

@@ -90,18 +90,20 @@ CREATE TABLE challenge_participants (
 );
 CREATE INDEX ON challenge_participants (user_id);
 
--- The SQL form of `listCountedWorkouts`: finished workouts, without imports
--- that overlap a workout recorded in Sorrel.
+-- The SQL form of `listCountedWorkouts`: finished workouts, without imports that
+-- overlap a workout recorded in Sorrel or an import with more energy.
 CREATE VIEW counted_workouts AS
 SELECT user_id, id, date, title, duration_min, started_at
 FROM workouts
 WHERE state = 'done'
   AND (origin <> 'health_connect' OR NOT EXISTS (
-    SELECT FROM workouts AS own
-    WHERE own.user_id = workouts.user_id
-      AND own.date BETWEEN workouts.date - 1 AND workouts.date + 1
-      AND own.state = 'done'
-      AND own.origin <> 'health_connect'
-      AND own.started_at < workouts.started_at + make_interval(mins => workouts.duration_min)
-      AND workouts.started_at < own.started_at + make_interval(mins => own.duration_min)
+    SELECT FROM workouts AS other
+    WHERE other.user_id = workouts.user_id
+      AND other.date BETWEEN workouts.date - 1 AND workouts.date + 1
+      AND other.state = 'done'
+      AND (other.origin <> 'health_connect'
+           OR (other.kcal_burned, workouts.id COLLATE "C") > (workouts.kcal_burned, other.id))
+      -- duration_min is rounded, so an overlap of up to 30 seconds is ignored.
+      AND other.started_at < workouts.started_at + make_interval(mins => workouts.duration_min, secs => -30)
+      AND workouts.started_at < other.started_at + make_interval(mins => other.duration_min, secs => -30)
   ));

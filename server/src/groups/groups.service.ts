@@ -103,6 +103,9 @@ export class GroupsService {
       );
       if (isNew) {
         await this.addMember(userId, id, shareFlags);
+      } else {
+        // The user may have switched a flag off between a timeout and this retry.
+        await this.membersRepository.updateShareFlags(id, userId, shareFlags);
       }
       return this.getGroup(userId, id);
     });

@@ -48,6 +48,16 @@ describe('creating', () => {
     expect(await getBody(user, '/groups')).toHaveLength(1);
   });
 
+  it('applies the share flags of a repeated request', async () => {
+    const { group, owner } = await createGroup(server);
+
+    const { body } = await owner.api
+      .post('/groups')
+      .send({ ...group, shareFlags: { ...group.shareFlags, weight: false } });
+
+    expect(body.shareFlags.weight).toBe(false);
+  });
+
   it('answers 404 for the id of another user’s group', async () => {
     const { group } = await createGroup(server);
     const user = await server.createUser();

@@ -62,27 +62,31 @@ export class ProgressRepository {
    */
   listStreakMilestones(ranges: MemberRange[]): Promise<MilestoneRow[]> {
     return this.database.query(
-      `SELECT ranges.user_id, milestones.date, milestones.day_count,
+      `WITH streaks AS MATERIALIZED (
+         SELECT user_id, start_date, first_date, length
+         FROM ${RANGES_TABLE},
+         LATERAL (
+           SELECT min(date) AS first_date, count(*) AS length
+           FROM (
+             -- Consecutive dates have the same difference from their row number.
+             SELECT date, date - (row_number() OVER (ORDER BY date))::integer AS streak_key
+             FROM diary_entries
+             WHERE user_id = ranges.user_id AND date BETWEEN start_date - $5::integer AND end_date
+             GROUP BY date
+           ) AS logged_days
+           GROUP BY streak_key
+         ) AS member_streaks
+       )
+       SELECT user_id, date, day_count,
               (SELECT min(created_at) FROM diary_entries
-               WHERE user_id = ranges.user_id AND date = milestones.date) AS reached_at
-       FROM ${RANGES_TABLE},
-       LATERAL (
-         -- Consecutive dates have the same difference from their row number.
-         SELECT min(date) AS first_date, count(*) AS length
-         FROM (
-           SELECT date, date - (row_number() OVER (ORDER BY date))::integer AS streak_key
-           FROM diary_entries
-           WHERE user_id = ranges.user_id AND date BETWEEN start_date - $5::integer AND end_date
-           GROUP BY date
-         ) AS logged_days
-         GROUP BY streak_key
-       ) AS streaks,
+               WHERE user_id = streaks.user_id AND date = milestones.date) AS reached_at
+       FROM streaks,
        LATERAL (
          SELECT day_count, first_date + day_count - 1 AS date
          FROM unnest($4::integer[]) AS day_count
-         WHERE day_count <= streaks.length
+         WHERE day_count <= length
        ) AS milestones
-       WHERE milestones.date >= start_date`,
+       WHERE date >= start_date`,
       [
         ...buildRangeParameters(ranges),
         STREAK_MILESTONES,

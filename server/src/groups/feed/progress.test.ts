@@ -1,6 +1,7 @@
 import { range } from 'es-toolkit';
 import { beforeEach, describe, expect, it, vi } from 'vitest';
 import {
+  buildChallengeRequest,
   buildStreakRecords,
   buildWeightRecord,
   buildWorkoutRecord,
@@ -71,8 +72,8 @@ describe('workouts', () => {
   });
 
   it.each([
-    ['07:44', 1],
-    ['07:45', 2],
+    ['07:44:29', 1],
+    ['07:44:30', 2],
   ])(
     'with an import at %s beside a workout until 07:45, lists %i',
     async (time, expectedCount) => {
@@ -80,11 +81,28 @@ describe('workouts', () => {
         workout,
         buildWorkoutRecord({
           origin: 'health_connect',
-          startedAt: `2027-01-08T${time}:00Z`,
+          startedAt: `2027-01-08T${time}Z`,
         }),
       ]);
 
       expect(await listProgress()).toHaveLength(expectedCount);
+    },
+  );
+
+  it.each([380, 410])(
+    'lists overlapping imports of 380 and %i kcal once',
+    async secondKcal => {
+      await member.storeRecords(
+        [380, secondKcal].map(kcalBurned =>
+          buildWorkoutRecord({
+            ...workout.data,
+            origin: 'health_connect',
+            kcalBurned,
+          }),
+        ),
+      );
+
+      expect(await listProgress()).toHaveLength(1);
     },
   );
 
@@ -174,12 +192,23 @@ it.each(Object.keys(recordsByFlag))(
 );
 
 it('makes as many queries for 20 members as for 2', async () => {
+  const { body: challenge } = await owner.api
+    .post(`${path}/challenges`)
+    .send(buildChallengeRequest());
   const expectedQueryCount = await countQueries(getGroupReplies);
   const users = await Promise.all(
     range(18).map(() => joinGroup(server, group)),
   );
   await Promise.all(
     users.map(user => user.storeRecords(Object.values(recordsByFlag).flat())),
+  );
+
+  await Promise.all(
+    users.map(user =>
+      user.api
+        .put(`${path}/challenges/${challenge.id}/participation`)
+        .expect(204),
+    ),
   );
 
   expect(await countQueries(getGroupReplies)).toBe(expectedQueryCount);

@@ -34,7 +34,7 @@ export function Leaderboard({ rows, target }: Props): ReactNode {
           align="center"
           style={styles.rank}
         >
-          {row.rank}
+          {row.count > 0 ? row.rank : '–'}
         </AppText>
         <MemberAvatar member={row} size={32} />
         <AppText

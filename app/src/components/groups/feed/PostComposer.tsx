@@ -1,3 +1,4 @@
+import { clamp } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -7,6 +8,8 @@ import { IconButton } from '../../IconButton';
 import { Row } from '../../layout/Stack';
 
 const COUNTER_THRESHOLD = 20;
+const ESTIMATED_LINE_LENGTH = 24;
+const MAX_LINE_COUNT = 4;
 
 export function PostComposer({ draft }: { draft: PostDraft }): ReactNode {
   const { t } = useTranslation();
@@ -28,6 +31,13 @@ export function PostComposer({ draft }: { draft: PostDraft }): ReactNode {
             ? t('groups.feed.tooLong', { count: -remainingLength })
             : undefined
         }
+        multiline
+        numberOfLines={clamp(
+          Math.ceil(text.length / ESTIMATED_LINE_LENGTH),
+          1,
+          MAX_LINE_COUNT,
+        )}
+        submitBehavior="blurAndSubmit"
         enterKeyHint="send"
         onSubmitEditing={sendPost}
         containerStyle={styles.field}
