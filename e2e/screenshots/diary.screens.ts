@@ -16,10 +16,6 @@ test('home and diary', async ({ page }) => {
   await openHome(page, await createDemoAccount());
   await captureScreen(page, 'home');
 
-  await pressControl(page, /^Water/);
-  await captureScreen(page, 'home-water');
-
-  await pressControl(page, 'Close');
   await pressControl(page, 'Diary', 'tab');
   // Yesterday is complete at any time of day.
   await page.evaluate(() => window.standIns.clock.advanceBy(-86_400_000));
@@ -64,7 +60,6 @@ test('empty day while offline', async ({ page }) => {
     data: buildDiaryEntry({ ...entry, date: addDays(getToday(), -1) }),
   }));
   await openHome(page, await createAccount({ records }));
-  await captureScreen(page, 'home-empty');
 
   await setOnline(page, false);
   await pressControl(page, 'Diary', 'tab');

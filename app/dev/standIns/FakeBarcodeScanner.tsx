@@ -51,7 +51,7 @@ function FakeCameraView({
     <View
       style={[
         StyleSheet.absoluteFill,
-        { backgroundColor: camera.isTorchOn ? '#64748b' : '#3b475b' },
+        { backgroundColor: camera.isTorchOn ? '#94a3b8' : '#566379' },
       ]}
     />
   );

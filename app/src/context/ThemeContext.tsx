@@ -49,6 +49,11 @@ export function DarkCardTheme({ children }: PropsWithChildren): ReactNode {
   return <ThemeContext value={DARK_CARD_THEME}>{children}</ThemeContext>;
 }
 
+/** For content on a camera preview, which is dark in both themes. */
+export function LightTheme({ children }: PropsWithChildren): ReactNode {
+  return <ThemeContext value={LIGHT_THEME}>{children}</ThemeContext>;
+}
+
 export function useTheme(): Theme {
   return useContext(ThemeContext);
 }

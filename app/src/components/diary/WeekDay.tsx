@@ -12,12 +12,14 @@ import { Touchable } from '../Touchable';
 type Props = {
   summary: DatedSummary;
   isSelected: boolean;
+  isDisabled: boolean;
   onPress: () => void;
 };
 
 export function WeekDay({
   summary: { date, eaten, targetKcal },
   isSelected,
+  isDisabled,
   onPress,
 }: Props): ReactNode {
   const { colors } = useTheme();
@@ -51,6 +53,7 @@ export function WeekDay({
       role="radio"
       aria-checked={isSelected}
       aria-label={`${formatDate(date, 'full')}, ${formatQuantity('energy', eaten.kcal)}`}
+      disabled={isDisabled}
       onPress={onPress}
       style={[
         styles.day,

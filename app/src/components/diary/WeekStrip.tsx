@@ -27,6 +27,7 @@ type WeekPageProps = Props & {
   weekIndex: number;
   position: SharedValue<number>;
   width: number;
+  isSwiping: boolean;
 };
 
 /** Weeks are numbered from this Monday. */
@@ -43,6 +44,7 @@ function WeekPage({
   weekIndex,
   position,
   width,
+  isSwiping,
   selectedDate,
   onSelect,
 }: WeekPageProps): ReactNode {
@@ -62,6 +64,7 @@ function WeekPage({
         <WeekDay
           key={summary.date}
           summary={summary}
+          isDisabled={isAdjacent || isSwiping}
           isSelected={summary.date === selectedDate}
           onPress={() => onSelect(summary.date)}
         />
@@ -103,17 +106,14 @@ export function WeekStrip({ selectedDate, onSelect }: Props): ReactNode {
 
   return (
     <GestureDetector gesture={swipeGesture}>
-      <View
-        role="radiogroup"
-        collapsable={false}
-        style={[styles.strip, isSwiping && styles.swipedStrip]}
-      >
+      <View role="radiogroup" collapsable={false} style={styles.strip}>
         {[weekIndex - 1, weekIndex, weekIndex + 1].map(index => (
           <WeekPage
             key={index}
             weekIndex={index}
             position={position}
             width={width}
+            isSwiping={isSwiping}
             selectedDate={selectedDate}
             onSelect={onSelect}
           />
@@ -125,6 +125,6 @@ export function WeekStrip({ selectedDate, onSelect }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   strip: { overflow: 'hidden', marginBottom: 6 },
-  swipedStrip: { pointerEvents: 'box-only' },
+
   page: { flexDirection: 'row', gap: 2, paddingHorizontal: PAGE_PADDING - 2 },
 });

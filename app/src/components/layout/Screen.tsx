@@ -17,6 +17,8 @@ import { ToastHost } from '../overlays/ToastHost';
 type Props = {
   children: ReactNode;
   header?: ReactNode;
+  /** Fills the whole screen behind everything else. */
+  backdrop?: ReactNode;
   /** Stays below the content and above the keyboard. */
   footer?: ReactNode;
   /** Draws the footer as a bar with its own background. */
@@ -31,6 +33,7 @@ type Props = {
 export function Screen({
   children,
   header,
+  backdrop,
   footer,
   hasFooterBar,
   hasTabBar,
@@ -60,6 +63,9 @@ export function Screen({
       {isFocused && (
         <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
       )}
+      {backdrop ? (
+        <View style={StyleSheet.absoluteFill}>{backdrop}</View>
+      ) : null}
       {header}
       <View style={styles.fill}>
         {isScrollable ? (

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { LocalFoods } from '../../hooks/foods/useLocalFoods';
 import type { StoredRecord } from '../../storage/RecordStore';
 import type { LogTarget } from '../../types/routes/main.type';
+import { AppText } from '../AppText';
 import { FoodList } from '../food/FoodList';
 import { Chip } from '../forms/Chip';
 import { Row } from '../layout/Stack';
@@ -24,6 +25,7 @@ const LIST_PICTURES = {
   favorites: 'heart',
   custom: 'label',
 } as const;
+const POPULAR_FOOD_COUNT = 45;
 const LIST_NAMES = ['recent', 'favorites', 'custom'] as const;
 
 /** What Log food shows until something is typed. */
@@ -38,13 +40,16 @@ export function SavedFoodLists({
   const [selectedList, setSelectedList] =
     useState<(typeof LIST_NAMES)[number]>('recent');
   const { library, recentFoods, favoriteFoods } = localFoods;
+  const hasHistory = recentFoods.length > 0;
+  const initialFoods = hasHistory
+    ? recentFoods.map(({ food }) => food)
+    : library.cache.listPopularFoods(POPULAR_FOOD_COUNT);
   const newFoods = library
     .listRepeatableFoods(listRecentEntries(addedEntries))
-    .filter(
-      added => !recentFoods.some(recent => recent.food.id === added.food.id),
-    );
+    .map(({ food }) => food)
+    .filter(food => !initialFoods.some(({ id }) => id === food.id));
   const foods = {
-    recent: [...newFoods, ...recentFoods].map(({ food }) => food),
+    recent: [...newFoods, ...initialFoods],
     favorites: favoriteFoods,
     custom: library.customFoods,
   }[selectedList];
@@ -70,6 +75,11 @@ export function SavedFoodLists({
             ))}
           </Row>
           {foods.length > 0 && createButton}
+          {foods.length > 0 && selectedList === 'recent' && !hasHistory && (
+            <AppText variant="small" color="textMuted">
+              {t('logFood.lists.recent.popular')}
+            </AppText>
+          )}
         </>
       }
       footer={

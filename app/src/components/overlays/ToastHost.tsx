@@ -1,5 +1,6 @@
 import { type ReactNode, useEffect, useId } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { darkCardColors } from '../../constants/colors';
 import { FLOATING_SHADOW, PAGE_PADDING, RADII } from '../../constants/layout';
 import { useToast, useToastState } from '../../context/ToastContext';
 import { AppText } from '../AppText';
@@ -64,6 +65,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 12,
     borderRadius: RADII.field,
+    borderColor: darkCardColors.outline,
     boxShadow: FLOATING_SHADOW,
   },
   message: { flex: 1 },

@@ -23,7 +23,7 @@ function useCatalogSearch(query: string): FoodSearchState {
   const api = useApi();
   const cache = useUser().storage.foods;
   const isOnline = useIsOnline();
-  const [debouncedQuery, setDebouncedQuery] = useState(query);
+  const [debouncedQuery, setDebouncedQuery] = useState('');
 
   useEffect(() => {
     const timer = setTimeout(() => setDebouncedQuery(query), DEBOUNCE_MS);

@@ -2,6 +2,7 @@ import {
   buildDiaryEntry,
   buildWaterLog,
   buildWorkout,
+  TEST_DATE,
 } from '@sorrel/domain/test';
 import { act, screen } from '@testing-library/react-native';
 import {
@@ -93,5 +94,22 @@ describe('water', () => {
     expect(app.storage.records.getRecord('water_log', 'w1')).toMatchObject({
       ml: 500,
     });
+  });
+});
+
+it('logs a usual food for the coming meal with one tap', async () => {
+  const records = ['2027-01-05', '2027-01-07'].map(date => ({
+    type: 'diary_entry',
+    id: date,
+    data: buildDiaryEntry({ date, meal: 'dinner' }),
+  }));
+  const app = await renderApp({ records });
+
+  await pressControl('Add Oats');
+
+  expect(app.storage.records.listRecords('diary_entry').at(-1)).toMatchObject({
+    date: TEST_DATE,
+    meal: 'dinner',
+    grams: 100,
   });
 });

@@ -19,6 +19,11 @@ export class FoodCache {
     return this.selectFoods('WHERE id = ?', [id])[0] ?? null;
   }
 
+  /** The server lists the most popular common foods first. */
+  listPopularFoods(limit: number): Food[] {
+    return this.selectFoods('WHERE is_common ORDER BY rowid LIMIT ?', [limit]);
+  }
+
   findByBarcode(gtin: string): Food | null {
     return (
       this.selectFoods(

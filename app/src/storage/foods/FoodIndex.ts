@@ -13,6 +13,10 @@ export type FoodMatch = {
   nameLevel: number;
   /** From fuse.js; lower is better. */
   score: number;
+  /** Whether the query names the kind of food: "milk" does for oat milk, not for milk chocolate. */
+  isHeadNoun: boolean;
+  /** The food's position in the index. */
+  index: number;
 };
 
 type IndexedFood = {
@@ -20,6 +24,7 @@ type IndexedFood = {
   /** The normalized words of the displayed name, then of each alternative. */
   names: string[][];
   text: string;
+  headNoun?: string;
 };
 
 function indexFood(food: Food): IndexedFood {
@@ -28,7 +33,10 @@ function indexFood(food: Food): IndexedFood {
     food.brand && `${food.brand} ${food.name}`,
     ...food.searchTerms,
   ]).map(splitSearchWords);
-  return { food, names, text: uniq(names.flat()).join(' ') };
+  const headNoun = splitSearchWords(
+    food.name.replace(/(,| with | in ).*/, ''),
+  ).at(-1);
+  return { food, names, headNoun, text: uniq(names.flat()).join(' ') };
 }
 
 function getMatchLevel(queryWords: string[], nameWords: string[]): number {
@@ -55,6 +63,7 @@ export class FoodIndex {
       tokenMatch: 'all',
       threshold: 0.25,
       ignoreLocation: true,
+      ignoreFieldNorm: true,
       includeScore: true,
     });
   }
@@ -73,16 +82,20 @@ export class FoodIndex {
     if (queryWords.length === 0) {
       return [];
     }
-    return this.fuse.search(queryWords.join(' ')).map(({ item, score = 1 }) => {
-      const levels = item.names.map(nameWords =>
-        getMatchLevel(queryWords, nameWords),
-      );
-      return {
-        food: item.food,
-        level: Math.max(...levels),
-        nameLevel: levels[0] ?? MATCH_LEVELS.fuzzy,
-        score,
-      };
-    });
+    return this.fuse
+      .search(queryWords.join(' '))
+      .map(({ item, refIndex, score = 1 }) => {
+        const levels = item.names.map(nameWords =>
+          getMatchLevel(queryWords, nameWords),
+        );
+        return {
+          food: item.food,
+          level: Math.max(...levels),
+          nameLevel: levels[0] ?? MATCH_LEVELS.fuzzy,
+          score,
+          isHeadNoun: item.headNoun === queryWords.at(-1),
+          index: refIndex,
+        };
+      });
   }
 }

@@ -10,7 +10,9 @@ const TIE_BREAKERS: SortKey[] = [
   ({ food }) => isCommonFood(food),
   ({ nameLevel }) => nameLevel,
   ({ level, score }) => (level === MATCH_LEVELS.fuzzy ? -score : 0),
+  ({ isHeadNoun }) => isHeadNoun,
   ({ food }) => -food.name.split(' ').length,
+  ({ index }) => -index,
 ];
 
 /** Searches the user's own, logged and cached foods without a network. */
