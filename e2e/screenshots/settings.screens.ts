@@ -73,3 +73,19 @@ test('time zone', async ({ page }) => {
   await fillField(page, 'Search a city or country', 'Atlantis');
   await captureScreen(page, 'settings-time-zone-empty');
 });
+
+test('goal', async ({ page }) => {
+  await openSettings(page, await createDemoAccount());
+  await pressControl(page, 'Edit profile');
+  await pressControl(page, /^Goal/);
+  await pressControl(page, /^Gain weight/, 'radio');
+  await captureScreen(page, 'settings-goal-changed');
+
+  await pressControl(page, /^Pace/);
+  await captureScreen(page, 'settings-goal-pace');
+
+  await pressControl(page, 'Close');
+  await pressControl(page, /^Born/);
+  await fillField(page, 'Year', '2020');
+  await captureScreen(page, 'settings-birth-date-invalid');
+});

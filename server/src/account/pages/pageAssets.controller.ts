@@ -10,6 +10,12 @@ import { PAGES_DIRECTORY } from '../../paths.ts';
 const CACHE_CONTROL = 'public, max-age=86400';
 const fontWeightSchema = z.enum(['400', '700']);
 
+const require = createRequire(import.meta.url);
+const FONT_PATHS = {
+  400: require.resolve('@fontsource/literata/files/literata-latin-400-normal.woff2'),
+  700: require.resolve('@fontsource/literata/files/literata-latin-700-normal.woff2'),
+};
+
 /** The pages load nothing from another host. */
 @ApiExcludeController()
 @Controller('assets')
@@ -28,11 +34,11 @@ export class PageAssetsController {
   @Get('literata-:weight.woff2')
   @Header('Cache-Control', CACHE_CONTROL)
   getFont(
-    @Param('weight', { schema: fontWeightSchema }) weight: string,
+    @Param('weight', { schema: fontWeightSchema })
+    weight: z.infer<typeof fontWeightSchema>,
   ): StreamableFile {
-    const path = createRequire(import.meta.url).resolve(
-      `@fontsource/literata/files/literata-latin-${weight}-normal.woff2`,
-    );
-    return new StreamableFile(createReadStream(path), { type: 'font/woff2' });
+    return new StreamableFile(createReadStream(FONT_PATHS[weight]), {
+      type: 'font/woff2',
+    });
   }
 }
