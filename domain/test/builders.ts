@@ -135,3 +135,33 @@ export function buildWorkoutExercise(exerciseId, setValues) {
     setValues.flatMap(values => createSets(1, values)),
   );
 }
+
+export function buildScanItem(overrides = {}) {
+  return {
+    name: 'White rice',
+    per100: {
+      kcalPer100: 130,
+      proteinPer100: 3,
+      carbsPer100: 28,
+      fatPer100: 0.5,
+      fiberPer100: null,
+      sugarsPer100: null,
+      saturatedFatPer100: null,
+      saltPer100: null,
+    },
+    food: {
+      id: 'f2',
+      name: 'White rice, cooked',
+      source: 'eu_official',
+      picture: 'rice',
+    },
+    grams: 200,
+    kcal: 260,
+    protein: 6,
+    carbs: 56,
+    fat: 1,
+    confidence: 0.9,
+    alternatives: [],
+    ...overrides,
+  };
+}

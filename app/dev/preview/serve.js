@@ -16,6 +16,7 @@ const page = readFileSync(path.join(__dirname, 'index.html'), 'utf8')
 const pageServer = express()
   .get('/', (_request, response) => response.send(page))
   .get('/preview.css', express.static(__dirname))
+  .get('/sampleMeal.jpg', express.static(__dirname))
   .get('/fonts/MaterialDesignIcons.ttf', (_request, response) =>
     response.sendFile(
       require.resolve('@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf'),

@@ -1,1 +1,2 @@
 export * from './subscription.ts';
+export * from './subscriptionStatus.ts';

@@ -1,1 +1,2 @@
+export * from './draftItem.ts';
 export * from './photoScan.ts';

@@ -17,9 +17,8 @@ export const SCAN_TIMEOUT_MS = 25_000;
 export const MAX_SCAN_HINT_LENGTH = 200;
 export const MAX_SCAN_PHOTO_SIDE_PX = 1024;
 
-export const scanRequestSchema = z.object({
-  hint: createTextSchema(MAX_SCAN_HINT_LENGTH).default(''),
-});
+export const scanHintSchema =
+  createTextSchema(MAX_SCAN_HINT_LENGTH).default('');
 
 /** One interpretation of a food in the photo. */
 const scanCandidateSchema = z.object({
@@ -59,7 +58,6 @@ export const startedScanSchema = photoScanSchema.pick({ id: true });
 export type PhotoScan = z.infer<typeof photoScanSchema>;
 export type ScanCandidate = z.infer<typeof scanCandidateSchema>;
 export type ScanItem = z.infer<typeof scanItemSchema>;
-export type ScanRequest = z.infer<typeof scanRequestSchema>;
 export type StartedScan = z.infer<typeof startedScanSchema>;
 
 export function isScanRunning({ state }: Pick<PhotoScan, 'state'>): boolean {

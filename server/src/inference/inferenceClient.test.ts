@@ -96,6 +96,7 @@ describe('reply', () => {
     [503, 'Loading model'],
     [400, 'the request exceeds the context size'],
     [400, 'Failed to load image'],
+    [500, 'Failed to parse input'],
     [401, 'Invalid API Key'],
   ])('rejects for status %i: %s', async (status, message) => {
     const { generateObject } = await startClient(() => ({

@@ -64,16 +64,19 @@ it.each([
   ).rejects.toThrow(`items.0.${field}`);
 });
 
-it('replaces control characters and lone surrogates in a name', async () => {
+it.each([' ', 'White\0rice', 'a'.repeat(61)])(
+  'rejects the name %j',
+  async name => {
+    await expect(
+      recognizeMeal([buildRecognizedItem({ name })]),
+    ).rejects.toThrow('items.0.name');
+  },
+);
+
+it('capitalizes a name', async () => {
   const { items } = await recognizeMeal([
-    buildRecognizedItem({ name: 'White\0\nrice\ud800' }),
+    buildRecognizedItem({ name: 'crème brûlée' }),
   ]);
 
-  expect(items[0].name).toBe('White rice');
-});
-
-it('omits an item with a blank name', async () => {
-  const { items } = await recognizeMeal([buildRecognizedItem({ name: ' ' })]);
-
-  expect(items).toEqual([]);
+  expect(items[0].name).toBe('Crème brûlée');
 });

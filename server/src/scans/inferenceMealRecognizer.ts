@@ -32,7 +32,7 @@ export function createInferenceMealRecognizer(
         temperature: 0,
         signal,
       });
-      return items.filter(item => item.name !== '');
+      return items;
     },
   };
 }

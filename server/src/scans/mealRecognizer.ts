@@ -4,22 +4,21 @@ import {
   KCAL_PER_100_RANGE,
   type NumberRange,
 } from '@sorrel/domain';
+import { upperFirst } from 'es-toolkit';
 import { z } from 'zod';
 
 const MAX_ITEM_COUNT = 12;
 const MAX_ALTERNATIVE_COUNT = 2;
-const MAX_NAME_LENGTH = 60;
 
 function createIntegerSchema({ min, max }: NumberRange): z.ZodInt {
   return z.int().min(min).max(max);
 }
 
-/** A model can generate control characters and lone surrogates, which `jsonb` rejects. */
+/** Without the pattern a model can generate invalid UTF-8, for which llama-server responds with 500. */
 const foodNameSchema = z
   .string()
-  .min(1)
-  .max(MAX_NAME_LENGTH)
-  .overwrite(name => name.replace(/[\p{Cc}\p{Cs}\s]+/gu, ' ').trim());
+  .regex(/^[A-Za-zÀ-ÿ0-9][A-Za-zÀ-ÿ0-9 ,.'()%&-]{1,59}$/)
+  .overwrite(upperFirst);
 
 export const recognizedMealSchema = z.object({
   items: z

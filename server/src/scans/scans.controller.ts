@@ -22,8 +22,7 @@ import {
   MAX_SCAN_HINT_LENGTH,
   type PhotoScan,
   photoScanSchema,
-  type ScanRequest,
-  scanRequestSchema,
+  scanHintSchema,
   type StartedScan,
   startedScanSchema,
 } from '@sorrel/domain';
@@ -60,9 +59,9 @@ export class ScansController {
   startScan(
     @UserId() userId: string,
     @UploadedFile(ParseFilePipe) image: Express.Multer.File,
-    @Body({ schema: scanRequestSchema }) body: ScanRequest,
+    @Body('hint', { schema: scanHintSchema }) hint: string,
   ): Promise<StartedScan> {
-    return this.recognitionService.startScan(userId, image.buffer, body.hint);
+    return this.recognitionService.startScan(userId, image.buffer, hint);
   }
 
   @Get(':id')

@@ -11,7 +11,11 @@ const SOURCE_TONES = {
   recipe: 'warning',
 } as const;
 
-export function FoodSourceBadge({ food }: { food: Food }): ReactNode {
+export function FoodSourceBadge({
+  food,
+}: {
+  food: Pick<Food, 'id' | 'source'>;
+}): ReactNode {
   const { t } = useTranslation();
   const source = getRecipeId(food.id) ? 'recipe' : food.source;
   return (

@@ -12,6 +12,12 @@ type Props<Values extends FieldValues, Output> = TextFieldProps & {
   name: FieldPathByValue<Values, string>;
 };
 
+export const NUMBER_INPUT_PROPS = {
+  inputMode: 'decimal',
+  selectTextOnFocus: true,
+  maxLength: 12,
+} as const;
+
 /** A `TextField` bound to a react-hook-form field. */
 export function FormTextField<Values extends FieldValues, Output>({
   control,
@@ -37,12 +43,5 @@ export function FormTextField<Values extends FieldValues, Output>({
 export function FormNumberField<Values extends FieldValues, Output>(
   props: Props<Values, Output>,
 ): ReactNode {
-  return (
-    <FormTextField
-      inputMode="decimal"
-      selectTextOnFocus
-      maxLength={12}
-      {...props}
-    />
-  );
+  return <FormTextField {...NUMBER_INPUT_PROPS} {...props} />;
 }

@@ -1,0 +1,121 @@
+import {
+  calculateDraftNutrients,
+  type DraftItem,
+  getConfidenceLevel,
+  swapDraftFood,
+} from '@sorrel/domain';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { FONT_FAMILIES } from '../../constants/typography';
+import { useFormat } from '../../context/FormatContext';
+import { useTheme } from '../../context/ThemeContext';
+import type { AmountInput } from '../../hooks/photoScan/useDraftItems';
+import { AppText } from '../AppText';
+import { Card } from '../Card';
+import { ConfidenceBadge } from '../food/ConfidenceBadge';
+import { FoodTile } from '../food/FoodTile';
+import { FieldError } from '../forms/FieldError';
+import { NUMBER_INPUT_PROPS } from '../forms/FormTextField';
+import { TextField } from '../forms/TextField';
+import { Column, Row } from '../layout/Stack';
+import { MacroLine } from '../nutrition/MacroLine';
+import { Touchable } from '../Touchable';
+import { CandidateChips } from './CandidateChips';
+
+type Props = {
+  item: DraftItem;
+  amountInput: AmountInput;
+  onChange: (item: DraftItem) => void;
+  onEdit: () => void;
+};
+
+const AMOUNT_FIELD_WIDTH = 92;
+
+export function DraftItemCard({
+  item,
+  amountInput: { error, ...inputProps },
+  onChange,
+  onEdit,
+}: Props): ReactNode {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { formatQuantity } = useFormat();
+  const { fontScale } = useWindowDimensions();
+  const { name, confidence } = item;
+  const nutrients = calculateDraftNutrients(item);
+  const isLow = confidence !== null && getConfidenceLevel(confidence) === 'low';
+
+  return (
+    <Card
+      style={[
+        styles.card,
+        isLow && {
+          backgroundColor: colors.warningSurface,
+          borderColor: colors.carbsGraphic,
+        },
+      ]}
+    >
+      <Row>
+        <Touchable
+          accessibilityHint={t('photoScan.review.editHint')}
+          onPress={() => onEdit()}
+          style={styles.summary}
+        >
+          <FoodTile
+            food={item.food ?? item}
+            backgroundColor={isLow ? 'warningContainer' : undefined}
+          />
+          <Column flex={1} gap={1}>
+            <Row isWrapping gap={0}>
+              <AppText variant="label" numberOfLines={3} style={styles.name}>
+                {name}
+              </AppText>
+              {confidence !== null && (
+                <ConfidenceBadge confidence={confidence} />
+              )}
+            </Row>
+            <MacroLine
+              nutrients={nutrients}
+              prefix={formatQuantity('energy', nutrients.kcal)}
+            />
+          </Column>
+        </Touchable>
+        <TextField
+          {...NUMBER_INPUT_PROPS}
+          {...inputProps}
+          unitLabel={t(`common.units.${item.unit}`)}
+          label={t('photoScan.review.amountOf', { name })}
+          isLabelHidden
+          containerStyle={{ width: AMOUNT_FIELD_WIDTH * fontScale }}
+          style={styles.amount}
+        />
+      </Row>
+      <FieldError message={error} />
+      {isLow && (
+        <>
+          <AppText variant="small" color="warning">
+            {t('photoScan.review.unsure')}
+          </AppText>
+          <CandidateChips
+            item={item}
+            onSelect={candidate => onChange(swapDraftFood(item, candidate))}
+          />
+        </>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 8, paddingHorizontal: 12, paddingVertical: 10 },
+  summary: {
+    flex: 1,
+    minHeight: 48,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+  },
+  name: { flexShrink: 1, marginRight: 5 },
+  amount: { fontFamily: FONT_FAMILIES.semibold, textAlign: 'right' },
+});
