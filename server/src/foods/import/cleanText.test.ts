@@ -7,6 +7,7 @@ it.each([
   ['Oat drink, UHT', 'Oat drink, UHT'],
   ['Quince,\r\nstewed', 'Quince, stewed'],
   ['Quince, NFS', 'Quince'],
+  ['Quince, stewed, ', 'Quince, stewed'],
   ['Quince, NS as to form, stewed', 'Quince, stewed'],
   ['Quince, NS as to fresh, frozen, or canned', 'Quince'],
   ["Quince (Includes foods for USDA's Food Distribution Program)", 'Quince'],

@@ -17,7 +17,7 @@ export function cleanText(text: string): string {
     .slice(0, MAX_NAME_LENGTH)
     .replace(/[\s\p{Cc}\p{Cs}]+/gu, ' ')
     .replace(PUBLISHER_NOTE_PATTERN, '')
-    .trim()
+    .replace(/^[ ,]+|[ ,]+$/g, '')
     .normalize();
 }
 

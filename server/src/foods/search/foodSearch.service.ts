@@ -45,10 +45,11 @@ export class FoodSearchService {
     const unknownWords =
       await this.foodWordsRepository.listUnknownPrefixes(allWords);
     for (const word of allWords) {
-      correctionsByWord.set(
-        word,
-        await this.listCorrections(word, !unknownWords.includes(word)),
-      );
+      // A final "i" may be a stemmed "y", so "turki" being the start of "turkish" proves nothing.
+      const isKnown = word.endsWith('i')
+        ? knownWords.includes(word)
+        : !unknownWords.includes(word);
+      correctionsByWord.set(word, await this.listCorrections(word, isKnown));
     }
     return variants.map(words =>
       words.map(word => ({

@@ -5,11 +5,12 @@ type Translator = (name: string) => string;
 function createTranslator(
   pairs: [term: string, translation: string][],
 ): Translator {
-  // Publishers also invert two-word terms: "Beef, ground".
+  // Publishers also invert two-word terms: "Beef, ground" and "Sugars, powdered".
   const translations = new Map(
     pairs.flatMap(([term, translation]) => [
       [term, translation],
       [term.split(' ').reverse().join(', '), translation],
+      [term.split(' ').reverse().join('s, '), translation],
     ]),
   );
   const pattern = new RegExp(

@@ -30,10 +30,20 @@ const WORD_PENALTIES = {
 /** "Milk chocolate" is not "chocolate milk", but "Milk, chocolate" is. */
 const REVERSED_HEAD_PENALTY = 12;
 const REWRITTEN_QUERY_PENALTY = 3;
+/** Past three qualifiers, more say little: USDA describes one cut of beef with ten. */
+const QUALIFIER_DAMPING = { threshold: 12, factor: 0.25 };
+
+function dampenPenalty(penalty: number): number {
+  const { threshold, factor } = QUALIFIER_DAMPING;
+  return Math.min(penalty, threshold + (penalty - threshold) * factor);
+}
 
 function getTermPenalty(term: SearchTerm, word: string): number {
   if (word.startsWith(term.word)) {
-    return word === term.word ? 0 : TERM_PENALTIES.prefix;
+    // A trailing "on" is the start of "onion" rather than a word.
+    return word === term.word && !STOP_WORDS.has(word)
+      ? 0
+      : TERM_PENALTIES.prefix;
   }
   const correction = term.corrections.find(
     candidate => candidate.word === word,
@@ -102,7 +112,7 @@ function calculatePenalty(
   return (
     termPenalty +
     sum(headPenalties) +
-    sum(qualifierPenalties) +
+    dampenPenalty(sum(qualifierPenalties)) +
     (isHeadReversed ? REVERSED_HEAD_PENALTY : 0)
   );
 }

@@ -57,8 +57,8 @@ export const REGIONAL_TERMS: [british: string, american: string][] = [
   ['yoghurt', 'yogurt'],
 ];
 
-/** Articles, conjunctions and prepositions in English, French and German. */
-export const STOP_WORD_TEXT = 'a an and in of on or the with au aux d de des du en et l la le les avec im mit und vom';
+/** Articles, conjunctions and prepositions in English, French and German. "The" is left out because it is also "thé". */
+export const STOP_WORD_TEXT = 'a an and in of on or with au aux d de des du en et l la le les avec im mit und vom';
 
 /** Words that describe a food's ordinary state, so a name that has them is no less plain. */
 export const NEUTRAL_WORD_TEXT =

@@ -4,7 +4,7 @@ const NUMBER_PATTERN = /^-?(\d+\.?\d*|\.\d+)(e[+-]?\d+)?$/i;
 const SALT_G_PER_SODIUM_MG = 0.0025;
 /** Units of weight, volume and size, which are not household portions. */
 const MEASUREMENT_PATTERN =
-  /^(oz|fl oz|lb|cubic inch|surface inch|linear inch)\b|yield from/;
+  /^\d|^(oz|fl oz|lb|cubic inch|surface inch|linear inch)\b|yield from/;
 
 /** Returns `undefined` for an empty cell, and throws for text that is not a number. */
 export function parseNumber(
