@@ -4,7 +4,7 @@ import { range } from 'es-toolkit';
 export type Point = { x: number; y: number };
 export type Scale = (value: number) => number;
 
-const MAX_TICK_INTERVAL_COUNT = 5;
+const MAX_TICK_INTERVAL_COUNT = 6;
 const TICK_STEP_FACTORS = [1, 2, 5];
 
 /** Maps `min` to `start` and `max` to `end`. */

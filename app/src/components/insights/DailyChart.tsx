@@ -12,7 +12,6 @@ import {
 } from '../../helpers/chart.helper';
 import { AxisLabel, DATE_AXIS_HEIGHT } from '../charts/ChartAxis';
 import { ChartCanvas } from '../charts/ChartCanvas';
-import { DASH_PATTERN } from '../charts/ChartLegend';
 
 export type DailyBar = {
   date: LocalDate;
@@ -34,6 +33,8 @@ type StackedBarProps = Pick<DailyBar, 'segments'> & {
 };
 
 const BAR_WIDTH_RATIO = 0.64;
+/** As fractions of a day's width. */
+const TARGET_MARK_EDGES = [0.1, 0.9];
 const DATE_LABEL_COUNT = 4;
 const EMPTY_BAR_HEIGHT = 3;
 const TOP_PADDING = 6;
@@ -94,12 +95,16 @@ const Plot = memo(function Plot({
   const getY = createScale({ min: 0, max }, plotHeight, TOP_PADDING);
   const isWeek = bars.length <= DAYS_PER_WEEK;
   const labelInterval = isWeek ? 1 : Math.floor(bars.length / DATE_LABEL_COUNT);
-  const targetPoints = bars.flatMap(({ target }, index) =>
-    [index, index + 1].map(edgeIndex => ({
-      x: edgeIndex * dayWidth,
-      y: getY(target),
-    })),
-  );
+  const targetsPath = bars
+    .map(({ target }, index) =>
+      buildLinePath(
+        TARGET_MARK_EDGES.map(edge => ({
+          x: (index + edge) * dayWidth,
+          y: getY(target),
+        })),
+      ),
+    )
+    .join('');
 
   return (
     <>
@@ -113,10 +118,10 @@ const Plot = memo(function Plot({
         />
       ))}
       <Path
-        d={buildLinePath(targetPoints)}
-        fill="none"
-        stroke={colors.text}
-        strokeDasharray={DASH_PATTERN}
+        d={targetsPath}
+        stroke={colors.textMuted}
+        strokeWidth={isWeek ? 2 : 1.5}
+        strokeLinecap="round"
       />
       {bars.map(
         ({ date }, index) =>

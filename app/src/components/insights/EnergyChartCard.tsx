@@ -76,8 +76,8 @@ export function EnergyChartCard({ days, summary }: Props): ReactNode {
       <ChartLegend>
         <LegendItem
           label={t('insights.dailyTarget')}
-          mark="dashes"
-          color="text"
+          mark="line"
+          color="textMuted"
         />
         {days.some(day => splitEnergy(day.eaten).other > 0) && (
           <LegendItem

@@ -4,6 +4,7 @@ import {
   REQUIRED_WEIGH_IN_COUNT,
   roundTo,
 } from '@sorrel/domain';
+import { compact } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -96,6 +97,17 @@ function EstimateFigures({ estimate }: EstimateProps): ReactNode {
   const formatToTens = (kcal: number): string =>
     formatNumber(roundTo(convertToDisplay(kcal), -1));
   const { loggedDayCount, weighInCount, halfLoggedDayCount } = estimate;
+  const workoutKcal = estimate.totalKcal - estimate.baseKcal;
+  const sentences = [
+    t('insights.expenditure.basis', { loggedDayCount, weighInCount }),
+    roundTo(workoutKcal, -1) > 0 &&
+      t('insights.expenditure.workouts', {
+        energy: formatToTens(workoutKcal),
+        unit: unitLabel,
+      }),
+    halfLoggedDayCount > 0 &&
+      t('insights.expenditure.halfLogged', { count: halfLoggedDayCount }),
+  ];
 
   return (
     <>
@@ -119,9 +131,7 @@ function EstimateFigures({ estimate }: EstimateProps): ReactNode {
         <Picture name="fire" size={44} />
       </Row>
       <AppText variant="small" color="textMuted">
-        {t('insights.expenditure.basis', { loggedDayCount, weighInCount })}
-        {halfLoggedDayCount > 0 &&
-          ` ${t('insights.expenditure.halfLogged', { count: halfLoggedDayCount })}`}
+        {compact(sentences).join(' ')}
       </AppText>
     </>
   );

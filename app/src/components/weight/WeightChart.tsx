@@ -47,7 +47,7 @@ const Plot = memo(function Plot({
         <GridLine
           key={value}
           y={y}
-          label={formatNumber(value, { decimalCount: 1 })}
+          label={formatNumber(value)}
           plotWidth={plotWidth}
           width={width}
         />
@@ -75,7 +75,8 @@ const Plot = memo(function Plot({
       <Path
         d={buildDotsPath(points.map(({ x, scaleY }) => ({ x, y: scaleY })))}
         stroke={colors.mutedGraphic}
-        strokeWidth={isDense ? 2.2 : 5.5}
+        strokeWidth={isDense ? 2.4 : 5.5}
+        strokeOpacity={isDense ? 0.65 : 1}
         strokeLinecap="round"
       />
       <TrendLine

@@ -5,7 +5,6 @@ import { StyleSheet } from 'react-native';
 import { PAGE_PADDING } from '../../constants/layout';
 import { useFormat } from '../../context/FormatContext';
 import { useToday } from '../../hooks/useClock';
-import { useWeightActions } from '../../hooks/weight/useWeightActions';
 import { useWeightFormat } from '../../hooks/weight/useWeightFormat';
 import { useTrendEntries } from '../../hooks/weight/useWeightHistory';
 import type { TrendEntry } from '../../storage/weightHistory';
@@ -14,7 +13,6 @@ import { SourceBadge } from '../healthConnect/SourceBadge';
 import { ListCardItem } from '../layout/ListCard';
 import { ListRow } from '../layout/ListRow';
 import { Row } from '../layout/Stack';
-import { SwipeToDelete } from '../layout/SwipeToDelete';
 
 type Props = { header: ReactElement; onEdit: (entry: TrendEntry) => void };
 type RowProps = Pick<Props, 'onEdit'> & { entry: TrendEntry };
@@ -25,27 +23,24 @@ function EntryRow({ entry, onEdit }: RowProps): ReactNode {
   const { t } = useTranslation();
   const { formatRelativeDate } = useFormat();
   const { formatWeight } = useWeightFormat();
-  const { deleteEntry } = useWeightActions();
   const today = useToday();
 
   return (
-    <SwipeToDelete onDelete={() => deleteEntry(entry)}>
-      <ListRow
-        title={formatRelativeDate(entry.date, today)}
-        subtitle={
-          <Row gap={6} isWrapping>
-            <AppText variant="caption" color="textMuted">
-              {t('weight.trendValue', { weight: formatWeight(entry.trendKg) })}
-            </AppText>
-            {entry.origin === 'health_connect' && (
-              <SourceBadge sourceApp={entry.sourceApp} />
-            )}
-          </Row>
-        }
-        value={<AppText variant="label">{formatWeight(entry.kg)}</AppText>}
-        onPress={() => onEdit(entry)}
-      />
-    </SwipeToDelete>
+    <ListRow
+      title={formatRelativeDate(entry.date, today)}
+      subtitle={
+        <Row gap={6} isWrapping>
+          <AppText variant="caption" color="textMuted">
+            {t('weight.trendValue', { weight: formatWeight(entry.trendKg) })}
+          </AppText>
+          {entry.origin === 'health_connect' && (
+            <SourceBadge sourceApp={entry.sourceApp} />
+          )}
+        </Row>
+      }
+      value={<AppText variant="label">{formatWeight(entry.kg)}</AppText>}
+      onPress={() => onEdit(entry)}
+    />
   );
 }
 

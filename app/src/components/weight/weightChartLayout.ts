@@ -3,8 +3,10 @@ import {
   convertFromMetric,
   countDaysBetween,
   type LocalDate,
+  type NumberRange,
   type Units,
 } from '@sorrel/domain';
+import { range } from 'es-toolkit';
 import type { TextAnchor } from 'react-native-svg';
 import {
   createScale,
@@ -43,31 +45,42 @@ export type WeightLayout = {
 
 export const PLOT_HEIGHT = 168;
 const PLOT_PADDING = 8;
-const VALUE_AXIS_WIDTH = 30;
-const MIN_SPAN_KG = 2.6;
-const MIN_SPAN_DAY_COUNT = 6;
+const VALUE_AXIS_WIDTH = 26;
+const MIN_SPAN_KG = 3.2;
+const MAX_DATE_INTERVAL_COUNT = 3;
 const MAX_DAY_LABEL_SPAN_DAY_COUNT = 200;
-const DATE_TICK_ANCHORS = ['start', 'middle', 'middle', 'end'] as const;
 
-export function calculateWeightLayout({
-  entries,
-  goalWeightKg,
-  unit,
-  today,
-  width,
-}: LayoutInputs): WeightLayout {
+/** Evenly spaced days. The outer labels are anchored inward, so that they stay within the plot. */
+function listDayTicks({
+  min,
+  max,
+}: NumberRange): { day: number; anchor: TextAnchor }[] {
+  const intervalCount = Math.min(max - min, MAX_DATE_INTERVAL_COUNT);
+  if (intervalCount === 0) {
+    return [{ day: min, anchor: 'middle' }];
+  }
+  return [
+    { day: min, anchor: 'start' },
+    ...range(1, intervalCount).map(index => ({
+      day: min + Math.round(((max - min) * index) / intervalCount),
+      anchor: 'middle' as const,
+    })),
+    { day: max, anchor: 'end' },
+  ];
+}
+
+function isNearRange(value: number, { min, max }: NumberRange): boolean {
+  return Math.max(min - value, value - max) <= (max - min) / 2;
+}
+
+export function calculateWeightLayout(inputs: LayoutInputs): WeightLayout {
+  const { entries, goalWeightKg, unit, today, width } = inputs;
   const plotWidth = width - VALUE_AXIS_WIDTH;
-  // An entry can be dated tomorrow after a change of time zone.
-  const lastDay = Math.max(
-    0,
-    countDaysBetween(today, entries.at(-1)?.date ?? today),
-  );
-  const firstDay = Math.min(
-    lastDay - MIN_SPAN_DAY_COUNT,
-    countDaysBetween(today, entries[0]?.date ?? today),
-  );
+  // Day 0 is today.
+  const days = [0, ...entries.map(({ date }) => countDaysBetween(today, date))];
+  const dayRange = getValueRange(days, 0);
   const getX = createScale(
-    { min: firstDay, max: lastDay },
+    getValueRange(days, 1),
     PLOT_PADDING,
     plotWidth - PLOT_PADDING,
   );
@@ -77,8 +90,7 @@ export function calculateWeightLayout({
     MIN_SPAN_KG,
   );
   const isGoalShown =
-    goalWeightKg !== null &&
-    Math.max(min - goalWeightKg, goalWeightKg - max) <= (max - min) / 2;
+    goalWeightKg !== null && isNearRange(goalWeightKg, { min, max });
   const valueRange = {
     min: convertFromMetric(
       isGoalShown ? Math.min(min, goalWeightKg) : min,
@@ -89,13 +101,11 @@ export function calculateWeightLayout({
       unit,
     ),
   };
-  const getValueY = createScale(
+  const getY = createScale(
     valueRange,
     PLOT_HEIGHT - PLOT_PADDING,
     PLOT_PADDING,
   );
-  const getWeightY = (kg: number): number =>
-    getValueY(convertFromMetric(kg, unit));
 
   return {
     width,
@@ -103,24 +113,18 @@ export function calculateWeightLayout({
     points: entries.map(({ date, kg, trendKg }) => ({
       date,
       x: getX(countDaysBetween(today, date)),
-      scaleY: getWeightY(kg),
-      trendY: getWeightY(trendKg),
+      scaleY: getY(convertFromMetric(kg, unit)),
+      trendY: getY(convertFromMetric(trendKg, unit)),
     })),
-    goalY: isGoalShown ? getWeightY(goalWeightKg) : null,
-    valueTicks: listTicks(valueRange).map(value => ({
-      value,
-      y: getValueY(value),
+    goalY: isGoalShown ? getY(convertFromMetric(goalWeightKg, unit)) : null,
+    valueTicks: listTicks(valueRange).map(value => ({ value, y: getY(value) })),
+    dateTicks: listDayTicks(dayRange).map(({ day, anchor }) => ({
+      date: addDays(today, day),
+      x: getX(day),
+      anchor,
     })),
-    dateTicks: DATE_TICK_ANCHORS.map((anchor, index) => {
-      const day =
-        firstDay +
-        Math.round(
-          ((lastDay - firstDay) * index) / (DATE_TICK_ANCHORS.length - 1),
-        );
-      return { date: addDays(today, day), x: getX(day), anchor };
-    }),
     dateStyle:
-      lastDay - firstDay > MAX_DAY_LABEL_SPAN_DAY_COUNT
+      dayRange.max - dayRange.min > MAX_DAY_LABEL_SPAN_DAY_COUNT
         ? 'shortMonthYear'
         : 'dayShortMonth',
   };
