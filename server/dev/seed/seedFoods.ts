@@ -18,8 +18,16 @@ import { SAMPLE_PRODUCTS } from './sampleProducts.data.ts';
 import { TYPICAL_NUTRIENTS } from './typicalNutrients.data.ts';
 
 function buildCommonFood({ slug, details }: CommonFood): CatalogFood {
-  const [kcalPer100, proteinPer100, carbsPer100, fatPer100] =
-    TYPICAL_NUTRIENTS[slug] ?? [];
+  const [
+    kcalPer100,
+    proteinPer100,
+    carbsPer100,
+    fatPer100,
+    fiberPer100,
+    sugarsPer100,
+    saturatedFatPer100,
+    saltPer100,
+  ] = TYPICAL_NUTRIENTS[slug] ?? [];
   return {
     ...details,
     ...nutrientsPer100Schema.parse({
@@ -27,6 +35,10 @@ function buildCommonFood({ slug, details }: CommonFood): CatalogFood {
       proteinPer100,
       carbsPer100,
       fatPer100,
+      fiberPer100,
+      sugarsPer100,
+      saturatedFatPer100,
+      saltPer100,
     }),
   };
 }

@@ -8,10 +8,12 @@ const LEADING_QUANTITY_PATTERN =
   /^\s*\d[\d.,/]*\s*(?:g|ml|oz|x)?\s+(?=\p{L})/iu;
 
 const ENGLISH_WORDS_BY_GERMAN_STEM = new Map(
-  Object.entries(ENGLISH_BY_GERMAN_WORD).map(([german, english]) => [
-    normalizeSearchText(german),
-    splitSearchWords(english),
-  ]),
+  Object.entries(ENGLISH_BY_GERMAN_WORD).flatMap(([german, english]) =>
+    // Stemming keeps the German plural ending -e, as in "Pilze".
+    [german, `${german}e`].map(
+      form => [normalizeSearchText(form), splitSearchWords(english)] as const,
+    ),
+  ),
 );
 
 /** "2 eggs" and "100 g rice" ask for eggs and rice. */

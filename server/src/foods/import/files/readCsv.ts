@@ -26,10 +26,9 @@ function indexHeader(
   const indexes = new Map(
     header.map((column, index) => [column.trim().toLowerCase(), index]),
   );
-  const missingColumns = requiredColumns.filter(column => !indexes.has(column));
-  if (missingColumns.length > 0) {
+  if (!requiredColumns.every(column => indexes.has(column))) {
     throw new Error(
-      `line 1 must be a header separated by "${delimiter}" with the columns ${missingColumns.join(', ')}`,
+      `line 1 must be a header separated by "${delimiter}" with the columns ${requiredColumns.join(', ')}`,
     );
   }
   return indexes;
@@ -43,7 +42,12 @@ export async function* readCsv<Row>(
 ): AsyncGenerator<Row> {
   const records: AsyncIterable<string[]> = transformChunks(
     file.readChunks(),
-    parse({ ...format, bom: true, skip_empty_lines: true }),
+    parse({
+      ...format,
+      bom: true,
+      record_delimiter: ['\r\n', '\n', '\r'],
+      skip_empty_lines: true,
+    }),
   );
   let indexes: Map<string, number> | undefined;
   try {

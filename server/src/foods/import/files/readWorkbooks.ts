@@ -36,6 +36,7 @@ export async function readWorkbooks(files: DownloadFile[]): Promise<Sheet[]> {
 /**
  * Returns the rows of the first sheet whose header has `keyColumn`, with the cells
  * whose headers match `columnPatterns`, or `undefined` when there is no such sheet.
+ * Case is ignored.
  */
 export function findTable<Column extends string>(
   sheets: Sheet[],
@@ -45,10 +46,14 @@ export function findTable<Column extends string>(
   for (const { path, rows } of sheets) {
     const header = rows
       .slice(0, MAX_HEADER_ROW_COUNT)
-      .find(row => row.includes(keyColumn));
+      .find(row =>
+        row.some(cell => cell.toLowerCase() === keyColumn.toLowerCase()),
+      );
     if (header) {
       const indexes = mapValues(columnPatterns, (pattern, column) => {
-        const index = header.findIndex(cell => pattern.test(cell));
+        const index = header.findIndex(cell =>
+          new RegExp(pattern, 'i').test(cell),
+        );
         if (index === -1) {
           throw createReadError(
             path,

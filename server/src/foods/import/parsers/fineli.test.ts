@@ -104,3 +104,23 @@ it('names a value that is not a number', async () => {
 
   await expect(importFiles(files)).rejects.toThrow('received "1.190,00"');
 });
+
+it('rejects an id that a spreadsheet has reformatted', async () => {
+  const files = buildFiles({
+    'foodaddunit.csv': ['FOODID;FOODUNIT;MASS', '90.001;PORTM;35'],
+  });
+
+  await expect(importFiles(files)).rejects.toThrow(
+    'FOODID must be digits only',
+  );
+});
+
+it('accepts mixed line endings and blank lines', async () => {
+  const { addedCount } = await importFiles(
+    buildFiles({
+      'food.csv': ['FOODID;FOODNAME;FOODTYPE\n', '90001;LEIPÄ;FOOD'],
+    }),
+  );
+
+  expect(addedCount).toBe(1);
+});

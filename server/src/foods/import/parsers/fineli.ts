@@ -27,12 +27,20 @@ const PORTION_NAMES_BY_UNIT = {
 
 type ValuesByCode = Record<string, number | undefined>;
 
+function getFoodId(getCell: CellReader): string {
+  const foodId = getCell('foodid');
+  if (!/^\d+$/.test(foodId)) {
+    throw new Error(`FOODID must be digits only, received "${foodId}"`);
+  }
+  return foodId;
+}
+
 async function readNames(file: DownloadFile): Promise<Map<string, string>> {
   const namesByFoodId = new Map<string, string>();
   const rows = readCsv(file, FORMAT, {
     requiredColumns: ['foodid', 'foodname'],
     parseRow: getCell => ({
-      foodId: getCell('foodid'),
+      foodId: getFoodId(getCell),
       name: getCell('foodname'),
     }),
   });
@@ -51,7 +59,7 @@ async function readValues(
   const rows = readCsv(file, FORMAT, {
     requiredColumns: ['foodid', codeColumn, valueColumn],
     parseRow: getCell => ({
-      foodId: getCell('foodid'),
+      foodId: getFoodId(getCell),
       code: getCell(codeColumn).toUpperCase(),
       value: parseNumber(getCell(valueColumn), ','),
     }),
@@ -94,7 +102,7 @@ export async function* parseFineli(
   const swedishNames = await readNames(getFile(files, 'foodname_SV.csv'));
 
   const parseRow = (getCell: CellReader): ParsedRow => {
-    const foodId = getCell('foodid');
+    const foodId = getFoodId(getCell);
     const name = englishNames.get(foodId) ?? '';
     const gramsByUnit = masses.get(foodId) ?? {};
     if (

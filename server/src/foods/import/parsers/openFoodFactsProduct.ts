@@ -33,7 +33,7 @@ const productSchema = z.object({
   brands: textSchema,
   countries_tags: z.array(z.string()).default([]).catch([]),
   pnns_groups_2: textSchema,
-  unique_scans_n: z.int32().min(0).default(0).catch(0),
+  unique_scans_n: numberSchema.pipe(z.int32().min(0).default(0)).catch(0),
   serving_size: textSchema,
   serving_quantity: numberSchema,
   serving_quantity_unit: textSchema,
