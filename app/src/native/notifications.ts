@@ -127,7 +127,12 @@ export function createNotifications(): Notifications {
       const initial = await notifee.getInitialNotification();
       return parseNotification(initial?.notification)?.url ?? null;
     },
-    subscribeToUrls: pressedUrls.subscribe,
+    subscribeToUrls: listener =>
+      pressedUrls.subscribe(url => {
+        // Notifee keeps every tap until it is read, and would report this one at the next launch.
+        void notifee.getInitialNotification();
+        listener(url);
+      }),
     setEventHandler,
   };
 }

@@ -132,6 +132,25 @@ describe('deep links', () => {
     expect(await screen.findByRole(role, { name })).toBeOnTheScreen();
   });
 
+  it('returns to Home from a screen that a link launched', async () => {
+    await renderApp({
+      beforeRender: ({ links }) => (links.initialUrl = 'sorrel://weight'),
+    });
+    await pressControl('Close');
+
+    await pressControl('Back');
+
+    expect(screen.getByRole('tab', { name: 'Home' })).toBeSelected();
+  });
+
+  it('opens Home from a settings screen', async () => {
+    const { links } = await openReminders();
+
+    act(() => links.deliverUrl('sorrel://home'));
+
+    expect(await screen.findByRole('tab', { name: 'Home' })).toBeSelected();
+  });
+
   it('opens the notification that launched the app', async () => {
     await renderApp({
       beforeRender: ({ notifications }) =>
@@ -144,6 +163,7 @@ describe('deep links', () => {
   });
 
   it.each([
+    ['sorrel://photo', 'Photo scan'],
     ['sorrel://barcode', 'Scan a barcode'],
     ['sorrel://weight', 'Log weight'],
   ])('opens the launcher shortcut %s', async (url, expectedHeading) => {
