@@ -3,11 +3,22 @@ import {
   listActiveToggles,
   OWN_DATA_ORIGIN,
 } from '@sorrel/domain';
-import { buildProfile } from '@sorrel/domain/test';
+import {
+  buildDiaryEntry,
+  buildProfile,
+  buildWeightEntry,
+  buildWorkout,
+} from '@sorrel/domain/test';
 import { milliseconds } from 'date-fns/milliseconds';
 import { mapValues } from 'es-toolkit';
 import { FakeConnectivity } from '../dev/standIns/FakeConnectivity';
 import { FakeHealthConnectClient } from '../dev/standIns/FakeHealthConnectClient';
+import {
+  buildLoggedFood,
+  buildScaleWeight,
+  buildWatchEnergy,
+  buildWatchRun,
+} from '../dev/standIns/healthConnect/sampleRecords';
 import { listPermissions } from '../src/healthConnect/healthPermissions';
 import { HealthSyncEngine } from '../src/healthConnect/HealthSyncEngine';
 import { createEmitter } from '../src/helpers/emitter.helper';
@@ -81,4 +92,35 @@ export async function createHealthSyncPhone({ read = [], write = [] }) {
         .filter(record => record.dataOrigin === OWN_DATA_ORIGIN),
     listCalledMethods: () => client.dataCalls.map(call => call.method),
   };
+}
+
+export function addOwnRecords(phone) {
+  phone.writeRecord(
+    'weight_entry',
+    '2027-01-07',
+    buildWeightEntry({ date: '2027-01-07' }),
+  );
+  phone.writeRecord(
+    'workout',
+    'w1',
+    buildWorkout({ state: 'done', startedAt: '2027-01-08T07:00:00.000Z' }),
+  );
+  phone.writeRecord('diary_entry', 'e1', buildDiaryEntry());
+}
+
+export function addOtherAppRecords(phone) {
+  for (const buildRecord of [
+    buildScaleWeight,
+    buildWatchRun,
+    buildWatchEnergy,
+    buildLoggedFood,
+  ]) {
+    phone.datastore.upsertRecord(buildRecord(getPastMs({ hours: 1 })));
+  }
+}
+
+export function listAllRecords(phone) {
+  return ['weight_entry', 'workout', 'diary_entry'].flatMap(type =>
+    phone.listRecords(type),
+  );
 }

@@ -8,31 +8,21 @@ import { type ReactNode, useState } from 'react';
 import { listPermissions } from '../../src/healthConnect/healthPermissions';
 import type { StandIns } from '../standIns/createStandIns';
 import {
-  buildLoggedFood,
-  buildScaleWeight,
-  buildWatchEnergy,
-  buildWatchRun,
+  SAMPLE_NAMES,
+  type SampleName,
 } from '../standIns/healthConnect/sampleRecords';
 import { PanelCheckbox, PanelSelect } from './controls';
 
-type Props = Pick<StandIns, 'clock' | 'healthConnect'>;
+type Props = Pick<StandIns, 'healthConnect'>;
 
 const AVAILABILITIES = ['available', 'updateRequired', 'unavailable'] as const;
 const LATENCIES_MS = [0, 1000, 5000];
-const SAMPLES = [
-  { label: 'Weight', builders: [buildScaleWeight] },
-  { label: 'Run', builders: [buildWatchRun, buildWatchEnergy] },
-  { label: 'Food', builders: [buildLoggedFood] },
-];
 
-function RecordControls({
-  clock,
-  healthConnect: { datastore },
-}: Props): ReactNode {
+function RecordControls({ healthConnect }: Props): ReactNode {
   const [summary, setSummary] = useState('');
 
   function showRecordCounts(): void {
-    const records = Object.values(datastore.recordsById);
+    const records = Object.values(healthConnect.datastore.recordsById);
     const ownCount = records.filter(
       record => record.dataOrigin === OWN_DATA_ORIGIN,
     ).length;
@@ -41,18 +31,17 @@ function RecordControls({
     );
   }
 
-  function addSample({ builders }: (typeof SAMPLES)[number]): void {
-    const nowMs = clock.getNowMs();
-    builders.forEach(buildRecord => datastore.upsertRecord(buildRecord(nowMs)));
+  function addSample(name: SampleName): void {
+    healthConnect.addSample(name);
     showRecordCounts();
   }
 
   return (
     <>
       <p>Add a record from another app, then press Sync now:</p>
-      {SAMPLES.map(sample => (
-        <button key={sample.label} onClick={() => addSample(sample)}>
-          {sample.label}
+      {SAMPLE_NAMES.map(name => (
+        <button key={name} onClick={() => addSample(name)}>
+          Add {name}
         </button>
       ))}
       <button onClick={showRecordCounts}>Count records</button>
@@ -61,10 +50,7 @@ function RecordControls({
   );
 }
 
-export function HealthConnectSection({
-  clock,
-  healthConnect,
-}: Props): ReactNode {
+export function HealthConnectSection({ healthConnect }: Props): ReactNode {
   function setDenied(toggle: HealthToggle, isDenied: boolean): void {
     const permissions = listPermissions(toggle);
     if (isDenied) {
@@ -109,7 +95,7 @@ export function HealthConnectSection({
           />
         );
       })}
-      <RecordControls clock={clock} healthConnect={healthConnect} />
+      <RecordControls healthConnect={healthConnect} />
     </section>
   );
 }

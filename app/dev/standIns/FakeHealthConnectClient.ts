@@ -13,8 +13,14 @@ import type {
   HealthRecordsPage,
 } from '../../src/types/healthConnect.type';
 import {
+  type ChangesToken,
+  readChangesPage,
+  serializeToken,
+} from './healthConnect/changesPage';
+import {
   FakeHealthDatastore,
   type FakeRecord,
+  isReadable,
 } from './healthConnect/FakeHealthDatastore';
 import {
   FakeHealthConnectError,
@@ -22,25 +28,15 @@ import {
   HISTORY_MS,
   MAX_RECORD_COUNT,
   RATE_LIMIT_WINDOW_MS,
-  TOKEN_LIFETIME_MS,
   validateInputs,
 } from './healthConnect/platformRules';
-import { SAMPLE_APP_NAMES } from './healthConnect/sampleRecords';
+import {
+  buildSample,
+  SAMPLE_APP_NAMES,
+  type SampleName,
+} from './healthConnect/sampleRecords';
 
-type ChangesToken = {
-  recordType: HealthRecord['type'];
-  logIndex: number;
-  createdMs: number;
-};
 type DataCall = { method: keyof HealthConnectClient; atMs: number };
-
-function isReadable(record: FakeRecord | undefined): record is HealthRecord {
-  return (
-    record !== undefined &&
-    record.type !== 'activeEnergy' &&
-    record.type !== 'totalEnergy'
-  );
-}
 
 /** Behaves as Health Connect is documented to. Other apps write through `datastore`. */
 export class FakeHealthConnectClient implements HealthConnectClient {
@@ -62,6 +58,13 @@ export class FakeHealthConnectClient implements HealthConnectClient {
   maxCallsPerWindow = 1000;
 
   constructor(private readonly getNowMs: () => number) {}
+
+  /** Writes as another app. */
+  addSample(name: SampleName, endMs = this.getNowMs()): void {
+    buildSample(name, endMs).forEach(input =>
+      this.datastore.upsertRecord(input),
+    );
+  }
 
   /** Revokes `permissions` and refuses later requests for them. */
   denyPermissions(permissions: string[]): void {
@@ -99,45 +102,20 @@ export class FakeHealthConnectClient implements HealthConnectClient {
 
   async getChangesToken(recordType: HealthRecord['type']): Promise<string> {
     await this.startCall('getChangesToken', 'READ', [recordType]);
-    return this.createToken(recordType, this.datastore.changeLog.length);
+    return serializeToken({
+      recordType,
+      logIndex: this.datastore.changeLog.length,
+      createdMs: this.getNowMs(),
+    });
   }
 
   async getChanges(changesToken: string): Promise<HealthChangesPage> {
-    const { recordType, logIndex, createdMs }: ChangesToken =
-      JSON.parse(changesToken);
-    await this.startCall('getChanges', 'READ', [recordType]);
-    const { changeLog, recordsById } = this.datastore;
-    if (logIndex > changeLog.length) {
-      throw new FakeHealthConnectError(
-        'invalid_argument',
-        'changesToken is unknown',
-      );
-    }
-    const isTokenExpired = this.getNowMs() - createdMs > TOKEN_LIFETIME_MS;
-    const endIndex = isTokenExpired
-      ? logIndex
-      : Math.min(logIndex + this.pageSize, changeLog.length);
-    const changes = changeLog
-      .slice(logIndex, endIndex)
-      .filter(change => change.type === recordType);
-    const listIds = (isDeletion: boolean): string[] =>
-      uniq(
-        changes
-          .filter(change => change.isDeletion === isDeletion)
-          .map(change => change.id),
-      );
-
-    return {
-      records: listIds(false)
-        .map(id => recordsById[id])
-        .filter(isReadable),
-      deletedRecordIds: listIds(true),
-      nextChangesToken: isTokenExpired
-        ? ''
-        : this.createToken(recordType, endIndex),
-      hasMore: !isTokenExpired && endIndex < changeLog.length,
-      isTokenExpired,
-    };
+    const token: ChangesToken = JSON.parse(changesToken);
+    await this.startCall('getChanges', 'READ', [token.recordType]);
+    return readChangesPage(this.datastore, token, {
+      pageSize: this.pageSize,
+      nowMs: this.getNowMs(),
+    });
   }
 
   async readRecords(
@@ -206,17 +184,6 @@ export class FakeHealthConnectClient implements HealthConnectClient {
       );
     }
     compact(records).forEach(({ id }) => this.datastore.deleteRecord(id));
-  }
-
-  private createToken(
-    recordType: HealthRecord['type'],
-    logIndex: number,
-  ): string {
-    return JSON.stringify({
-      recordType,
-      logIndex,
-      createdMs: this.getNowMs(),
-    } satisfies ChangesToken);
   }
 
   private assertReachable(): void {

@@ -1,62 +1,21 @@
 import { HEALTH_DATA_TYPES } from '@sorrel/domain';
-import {
-  buildDiaryEntry,
-  buildWeightEntry,
-  buildWorkout,
-  TEST_INSTANT,
-} from '@sorrel/domain/test';
+import { buildDiaryEntry, TEST_INSTANT } from '@sorrel/domain/test';
 import { range } from 'es-toolkit';
+import { buildScaleWeight } from '../../dev/standIns/healthConnect/sampleRecords';
 import {
-  buildLoggedFood,
-  buildScaleWeight,
-  buildWatchEnergy,
-  buildWatchRun,
-} from '../../dev/standIns/healthConnect/sampleRecords';
-import {
+  addOtherAppRecords,
+  addOwnRecords,
   createHealthSyncPhone,
   getPastMs,
-  skipTime,
+  listAllRecords,
 } from '../../test/healthSyncPhone';
-import {
-  getHealthSync,
-  LAST_HEALTH_SYNC_MS,
-} from '../storage/healthConnect/healthSettings';
+import { getHealthSync } from '../storage/healthConnect/healthSettings';
 
-const RECORD_TYPES = ['weight_entry', 'workout', 'diary_entry'];
 const LATENCY_MS = 100;
 /** Three tokens, three reads, one aggregate and three upserts. */
 const FIRST_SYNC_CALL_COUNT = 10;
 
 let phone;
-
-function addOwnRecords() {
-  phone.writeRecord(
-    'weight_entry',
-    '2027-01-07',
-    buildWeightEntry({ date: '2027-01-07' }),
-  );
-  phone.writeRecord(
-    'workout',
-    'w1',
-    buildWorkout({ state: 'done', startedAt: '2027-01-08T07:00:00.000Z' }),
-  );
-  phone.writeRecord('diary_entry', 'e1', buildDiaryEntry());
-}
-
-function addOtherAppRecords() {
-  for (const buildRecord of [
-    buildScaleWeight,
-    buildWatchRun,
-    buildWatchEnergy,
-    buildLoggedFood,
-  ]) {
-    phone.datastore.upsertRecord(buildRecord(getPastMs({ hours: 1 })));
-  }
-}
-
-function listAllRecords() {
-  return RECORD_TYPES.flatMap(type => phone.listRecords(type));
-}
 
 beforeEach(async () => {
   phone = await createHealthSyncPhone({
@@ -65,72 +24,15 @@ beforeEach(async () => {
   });
 });
 
-describe('echo', () => {
-  it('never writes back an import', async () => {
-    addOtherAppRecords();
-    await phone.runSync();
-    await phone.runSync();
-
-    expect(listAllRecords()).toHaveLength(3);
-    expect(phone.listCalledMethods()).not.toContain('upsertRecords');
-  });
-
-  it('never writes back an import that the user edited', async () => {
-    addOtherAppRecords();
-    await phone.runSync();
-    const [entry] = phone.listRecords('diary_entry');
-    phone.writeRecord('diary_entry', entry.id, { ...entry, kcal: 300 });
-    await phone.runSync();
-
-    expect(phone.listExports('nutrition')).toEqual([]);
-  });
-
-  it('never imports our own exports from the change log', async () => {
-    addOwnRecords();
-    const expectedRecords = listAllRecords();
-    await phone.runSync();
-    await phone.runSync();
-
-    expect(listAllRecords()).toEqual(expectedRecords);
-  });
-
-  it('never imports our own exports after a reinstall', async () => {
-    addOwnRecords();
-    await phone.runSync();
-    const { datastore } = phone;
-    phone = await createHealthSyncPhone({ read: HEALTH_DATA_TYPES });
-    Object.assign(phone.datastore, datastore);
-    await phone.runSync();
-
-    expect(listAllRecords()).toEqual([]);
-  });
-
-  it('writes nothing on either side when syncing twice with no change', async () => {
-    const listRows = () =>
-      phone.storage.database.execute('SELECT * FROM records');
-    addOwnRecords();
-    addOtherAppRecords();
-    await phone.runSync();
-    const expectedRows = listRows();
-    skipTime({ minutes: 5 });
-    await phone.runSync();
-
-    expect(listRows()).toEqual(expectedRows);
-    expect(
-      new Set(phone.listCalledMethods().slice(FIRST_SYNC_CALL_COUNT)),
-    ).toEqual(new Set(['getChanges', 'aggregateEnergy']));
-  });
-});
-
 describe('triggers', () => {
   beforeEach(() => phone.runSync());
 
   it('syncs on resume', async () => {
-    addOtherAppRecords();
+    addOtherAppRecords(phone);
     phone.resumeApp();
     await jest.advanceTimersByTimeAsync(0);
 
-    expect(listAllRecords()).toHaveLength(3);
+    expect(listAllRecords(phone)).toHaveLength(3);
   });
 
   it('exports a food two seconds after it is logged', async () => {
@@ -158,8 +60,8 @@ describe('triggers', () => {
 
 describe('switching off', () => {
   async function startSlowSync(callCount) {
-    addOwnRecords();
-    addOtherAppRecords();
+    addOwnRecords(phone);
+    addOtherAppRecords(phone);
     phone.client.latencyMs = LATENCY_MS;
     await phone.runSync();
     await jest.advanceTimersByTimeAsync((callCount - 1) * LATENCY_MS);
@@ -220,40 +122,8 @@ describe('switching off', () => {
   });
 });
 
-describe('when one type fails', () => {
-  beforeEach(async () => {
-    addOtherAppRecords();
-    phone.client.failingTypes = ['weight'];
-    await phone.runSync();
-  });
-
-  it('syncs the other types', () => {
-    expect(listAllRecords().map(record => record.sourceApp)).toEqual([
-      'Sport Watch',
-      'Meal Log',
-    ]);
-  });
-
-  it('reports that type', () => {
-    expect(phone.engine.getStatus().failures).toEqual([
-      { dataType: 'weight', direction: 'read', isRateLimited: false },
-    ]);
-  });
-
-  it('does not record a last sync time', () => {
-    expect(phone.storage.settings.getValue(LAST_HEALTH_SYNC_MS)).toBeNull();
-  });
-
-  it('catches up in the next sync', async () => {
-    phone.client.failingTypes = [];
-    await phone.runSync();
-
-    expect(phone.listRecords('weight_entry')).toHaveLength(1);
-  });
-});
-
 it('stores the time of a sync that carried a change in the health_sync record', async () => {
-  addOtherAppRecords();
+  addOtherAppRecords(phone);
   await phone.runSync();
 
   expect(getHealthSync(phone.storage).lastSyncAt).toBe(TEST_INSTANT);

@@ -132,7 +132,7 @@ export class HealthSyncEngine {
   }
 
   private async runRequestedSyncs(): Promise<void> {
-    this.updateStatus({ isSyncing: true });
+    this.updateStatus({ isSyncing: true, failures: [] });
     do {
       this.isRunRequested = false;
       await this.runSync().catch(error => {

@@ -1,7 +1,9 @@
 import {
+  addDays,
   type DateRange,
   type DaySummary,
   findTargetsForDate,
+  listCountedWorkoutsOn,
   listDates,
   type LocalDate,
   summarizeDay,
@@ -38,7 +40,9 @@ function createSummarizer(
     entry => entry.date,
   );
   const workoutsByDate = groupBy(
-    records.listRecords('workout', { range }),
+    records.listRecords('workout', {
+      range: { start: addDays(range.start, -1), end: addDays(range.end, 1) },
+    }),
     workout => workout.date,
   );
   return date => ({
@@ -46,7 +50,7 @@ function createSummarizer(
     ...summarizeDay(
       getTargets(history, date),
       entriesByDate[date] ?? [],
-      workoutsByDate[date] ?? [],
+      listCountedWorkoutsOn(date, workoutsByDate),
     ),
   });
 }

@@ -65,7 +65,7 @@ describe('convertToDiaryEntry', () => {
 
   it('keeps the values of a record whose name cannot be stored', () => {
     expect(convertFood({ name: 'a\0b' })).toMatchObject({
-      name: null,
+      name: 'Imported food',
       kcal: 230,
     });
   });

@@ -41,6 +41,8 @@ type WorkoutContext = ImportContext & {
   restingKcalPerDay: number;
 };
 
+const DEFAULT_FOOD_NAME = 'Imported food';
+
 /** Shortens another app's text to a valid name, or returns `null` when it is not usable. */
 function parseName(text: string | null): string | null {
   // Cutting can separate a surrogate pair.
@@ -130,7 +132,7 @@ export function convertToDiaryEntry(
   if (!nutrition || (nutrition.kcal === null && nutrients.kcal === 0)) {
     return null;
   }
-  const name = parseName(nutrition.name);
+  const name = parseName(nutrition.name) ?? DEFAULT_FOOD_NAME;
   const entry = {
     ...nutrients,
     date: getRecordedDate(nutrition, timeZone),
@@ -140,7 +142,7 @@ export function convertToDiaryEntry(
     origin: 'health_connect',
     createdAt: new Date(nutrition.startMs).toISOString(),
     name,
-    picture: name && selectFoodPicture(name),
+    picture: selectFoodPicture(name),
     sourceApp: parseName(sourceApp),
   };
   return diaryEntrySchema.safeParse(entry).data ?? null;

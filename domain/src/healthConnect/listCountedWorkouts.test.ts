@@ -1,6 +1,9 @@
 import { expect, it } from 'vitest';
 import { buildWorkout } from '../../test/builders.ts';
-import { listCountedWorkouts } from './listCountedWorkouts.ts';
+import {
+  listCountedWorkouts,
+  listCountedWorkoutsOn,
+} from './listCountedWorkouts.ts';
 
 function buildSession(origin, time, kcalBurned) {
   return buildWorkout({
@@ -64,4 +67,18 @@ it('counts an import that overlaps only an unfinished workout', () => {
       buildSession('health_connect', '07:00:00', 380),
     ),
   ).toEqual([380]);
+});
+
+it('does not count an import that overlaps our workout of the previous date', () => {
+  const workoutsByDate = {
+    '2027-01-08': [buildSession('manual', '22:58:00', 410)],
+    '2027-01-09': [
+      {
+        ...buildSession('health_connect', '23:01:00', 380),
+        date: '2027-01-09',
+      },
+    ],
+  };
+
+  expect(listCountedWorkoutsOn('2027-01-09', workoutsByDate)).toEqual([]);
 });

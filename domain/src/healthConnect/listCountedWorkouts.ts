@@ -1,5 +1,6 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 import { orderBy, partition } from 'es-toolkit';
+import { addDays, type LocalDate } from '../dates/localDate.ts';
 import type { Workout } from '../training/workout.ts';
 
 function isOverlapping(first: Workout, second: Workout): boolean {
@@ -33,4 +34,15 @@ export function listCountedWorkouts<Item extends Workout>(
     }
   }
   return finishedWorkouts.filter(workout => countedWorkouts.includes(workout));
+}
+
+/** Also considers the adjacent dates, because two records of one activity can start on either side of midnight. */
+export function listCountedWorkoutsOn(
+  date: LocalDate,
+  workoutsByDate: Record<LocalDate, Workout[]>,
+): Workout[] {
+  const workouts = [-1, 0, 1].flatMap(
+    dayOffset => workoutsByDate[addDays(date, dayOffset)] ?? [],
+  );
+  return listCountedWorkouts(workouts).filter(workout => workout.date === date);
 }

@@ -23,6 +23,17 @@ export type FakeRecordInput = WithOptionalId<FakeRecord>;
 
 type Change = { type: FakeRecord['type']; id: string; isDeletion: boolean };
 
+/** Energy records are only ever aggregated. */
+export function isReadable(
+  record: FakeRecord | undefined,
+): record is HealthRecord {
+  return (
+    record !== undefined &&
+    record.type !== 'activeEnergy' &&
+    record.type !== 'totalEnergy'
+  );
+}
+
 /** The records of all apps on one phone, with their change log. */
 export class FakeHealthDatastore {
   recordsById: Record<string, FakeRecord> = {};

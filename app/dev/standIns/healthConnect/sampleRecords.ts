@@ -68,3 +68,17 @@ export function buildLoggedFood(endMs: number): Omit<NutritionRecord, 'id'> {
     fiberG: 4,
   };
 }
+
+export const SAMPLE_NAMES = ['weight', 'run', 'food'] as const;
+export type SampleName = (typeof SAMPLE_NAMES)[number];
+
+export function buildSample(
+  name: SampleName,
+  endMs: number,
+): FakeRecordInput[] {
+  return {
+    weight: [buildScaleWeight(endMs)],
+    run: [buildWatchRun(endMs), buildWatchEnergy(endMs)],
+    food: [buildLoggedFood(endMs)],
+  }[name];
+}

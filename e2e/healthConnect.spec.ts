@@ -1,0 +1,117 @@
+import { getInstantMs } from '@sorrel/domain';
+import { TIME_ZONE } from './support/environment.ts';
+import {
+  addSamples,
+  DAY_MS,
+  enableToggles,
+  openHealthConnect,
+  pressMasterSwitch,
+  returnToHome,
+} from './support/healthConnect.ts';
+import {
+  createAccount,
+  expect,
+  fillField,
+  getToday,
+  openHome,
+  pressControl,
+  pullRecords,
+  test,
+} from './support/test.ts';
+import { openWorkoutsSection } from './support/training.ts';
+
+const READ_TOGGLES = ['Read weight', 'Read workouts', 'Read nutrition'];
+const ALL_SAMPLES = ['weight', 'run', 'food'];
+
+async function importSampleRecords(page, account, toggleNames) {
+  await page.clock.install({
+    time: getInstantMs(getToday(), '12:00', TIME_ZONE),
+  });
+  await openHome(page, account);
+  await addSamples(page, ALL_SAMPLES);
+  await openHealthConnect(page);
+  await pressMasterSwitch(page);
+  await enableToggles(page, toggleNames);
+}
+
+function countDataCalls(page) {
+  return page.evaluate(() => window.standIns.healthConnect.dataCalls.length);
+}
+
+test('11. Health Connect off', async ({ page }) => {
+  await importSampleRecords(page, await createAccount(), [
+    'Read weight',
+    'Write nutrition',
+  ]);
+  await expect(page.getByText('1 imported')).toBeVisible();
+
+  await pressMasterSwitch(page);
+
+  const callCount = await countDataCalls(page);
+  await addSamples(page, ['weight'], Date.now() - 2 * DAY_MS);
+  await returnToHome(page);
+  await pressControl(page, 'Log food');
+  await pressControl(page, 'Quick add');
+  await fillField(page, /^Energy/, '250');
+  await pressControl(page, /^Add to /);
+  await pressControl(page, 'Done');
+  await page.evaluate(() =>
+    document.dispatchEvent(new Event('visibilitychange')),
+  );
+  await page.clock.fastForward('01:00');
+  await pressControl(page, /Weight trend/);
+
+  await expect(
+    page.getByRole('img', { name: 'Imported from Smart Scale' }),
+  ).toHaveCount(1);
+  expect(await countDataCalls(page)).toBe(callCount);
+});
+
+test('an imported workout raises the day’s target', async ({ page }) => {
+  await importSampleRecords(page, await createAccount(), ['Read workouts']);
+  await returnToHome(page);
+
+  await expect(page.getByLabel('2,516 kcal left')).toBeVisible();
+});
+
+test('imports show their source in Diary and History', async ({ page }) => {
+  await importSampleRecords(page, await createAccount(), READ_TOGGLES);
+  await returnToHome(page);
+
+  await pressControl(page, 'Diary', 'tab');
+  await expect(page.getByLabel('Imported from Meal Log')).toBeVisible();
+
+  await openWorkoutsSection(page, 'History');
+  await expect(page.getByLabel('Imported from Sport Watch')).toBeVisible();
+});
+
+test('imports from two phones reach the server once', async ({
+  page,
+  browser,
+}) => {
+  const account = await createAccount();
+  const otherPage = await browser.newPage();
+  const endMs = Date.now();
+  const phonePages = [page, otherPage];
+  for (const phonePage of phonePages) {
+    await openHome(phonePage, account);
+    await phonePage.context().setOffline(true);
+    await addSamples(phonePage, ALL_SAMPLES, endMs);
+    await openHealthConnect(phonePage);
+    await pressMasterSwitch(phonePage);
+    await enableToggles(phonePage, READ_TOGGLES);
+    await expect(phonePage.getByText('1 imported')).toHaveCount(3);
+  }
+
+  await Promise.all(
+    phonePages.map(phonePage => phonePage.context().setOffline(false)),
+  );
+
+  await expect.poll(() => pullRecords(account, 'health_sync')).toHaveLength(2);
+  for (const type of ['weight_entry', 'workout', 'diary_entry']) {
+    expect(await pullRecords(account, type)).toMatchObject([
+      { origin: 'health_connect' },
+    ]);
+  }
+  await otherPage.close();
+});
