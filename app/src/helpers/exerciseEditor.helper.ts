@@ -1,4 +1,4 @@
-import type { WorkoutExercise, WorkoutSet } from '@sorrel/domain';
+import type { LocalDate, WorkoutExercise, WorkoutSet } from '@sorrel/domain';
 
 type ExerciseStore = {
   getExercises: () => WorkoutExercise[];
@@ -6,20 +6,33 @@ type ExerciseStore = {
   setExercises: (exercises: WorkoutExercise[]) => boolean;
 };
 
-/** Reads its store on each call, so its identity never changes and memoized rows stay memoized. */
-export type ExerciseEditor = ExerciseStore & {
-  patchExercise: (
-    exerciseIndex: number,
-    patch: Partial<WorkoutExercise>,
-  ) => boolean;
-  getSets: (exerciseIndex: number) => WorkoutSet[];
-  updateSets: (
-    exerciseIndex: number,
-    getNextSets: (sets: WorkoutSet[]) => WorkoutSet[],
-  ) => boolean;
-  /** The rows that show text which is not a valid value. */
-  invalidRowIds: Set<string>;
+export type EditorOptions = {
+  /** Present only in a workout in progress, whose sets can be completed. */
+  log?: {
+    workoutId: string;
+    onSetCompleted: (exercise: WorkoutExercise) => void;
+  };
+  /** The latest date that counts as "last time", when a past workout is edited. */
+  historyEndDate?: LocalDate;
+  /** Added exercises get no loads, so that each session of a program starts from the latest ones. */
+  isTemplate?: boolean;
 };
+
+/** Reads its store on each call, so its identity never changes and memoized rows stay memoized. */
+export type ExerciseEditor = ExerciseStore &
+  EditorOptions & {
+    patchExercise: (
+      exerciseIndex: number,
+      patch: Partial<WorkoutExercise>,
+    ) => boolean;
+    getSets: (exerciseIndex: number) => WorkoutSet[];
+    updateSets: (
+      exerciseIndex: number,
+      getNextSets: (sets: WorkoutSet[]) => WorkoutSet[],
+    ) => boolean;
+    /** The rows that show text which is not a valid value. */
+    invalidRowIds: Set<string>;
+  };
 
 export function createExerciseEditor({
   getExercises,

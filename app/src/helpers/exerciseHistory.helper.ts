@@ -3,6 +3,7 @@ import {
   type Exercise,
   type ExerciseReference,
   listPersonalRecords,
+  type LocalDate,
   type PersonalRecord,
   prefillSets,
   type WorkoutExercise,
@@ -14,8 +15,9 @@ import type { SqlDatabase } from '../types/device.type';
 export function findPreviousExercise(
   database: SqlDatabase,
   reference: ExerciseReference,
+  end?: LocalDate,
 ): WorkoutExercise | undefined {
-  return listExerciseHistory(database, reference, 1)[0];
+  return listExerciseHistory(database, reference, { end, limit: 1 })[0];
 }
 
 /** Fills the empty values of a planned exercise from the last time it was done. */
@@ -31,6 +33,7 @@ export function prefillExercise(
 export function createPrefilledExercise(
   database: SqlDatabase,
   exercise: Exercise,
+  { isTemplate }: { isTemplate?: boolean },
 ): WorkoutExercise {
   const previous = findPreviousExercise(database, {
     exerciseId: exercise.id,
@@ -38,7 +41,11 @@ export function createPrefilledExercise(
   });
   return createWorkoutExercise(
     exercise,
-    previous?.sets.map(set => ({ ...set, isDone: false })),
+    previous?.sets.map(set => ({
+      ...set,
+      isDone: false,
+      loadKg: isTemplate ? null : set.loadKg,
+    })),
     previous?.restSeconds ?? undefined,
   );
 }

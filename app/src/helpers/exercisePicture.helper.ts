@@ -1,10 +1,17 @@
-import type { Exercise, ExerciseCategory } from '@sorrel/domain';
+import {
+  type Exercise,
+  listMuscleGroups,
+  type MuscleGroup,
+} from '@sorrel/domain';
 import type { PictureName } from '../assets/pictures.data';
 
-const PICTURES_BY_CATEGORY: Record<ExerciseCategory, PictureName> = {
-  strength: 'biceps',
-  cardio: 'running',
-  mobility: 'yoga',
+const PICTURES_BY_MUSCLE_GROUP: Record<MuscleGroup, PictureName> = {
+  chest: 'biceps',
+  back: 'biceps',
+  shoulders: 'biceps',
+  arms: 'biceps',
+  core: 'target',
+  legs: 'shoe',
 };
 
 const PICTURES_BY_EXERCISE_ID: Record<string, PictureName> = {
@@ -23,13 +30,16 @@ const PICTURES_BY_EXERCISE_ID: Record<string, PictureName> = {
   dancing: 'dancing',
 };
 
-export function getExercisePicture({
-  id,
-  category,
-  equipment,
-}: Exercise): PictureName {
-  return (
-    PICTURES_BY_EXERCISE_ID[id] ??
-    (equipment.includes('barbell') ? 'lifting' : PICTURES_BY_CATEGORY[category])
-  );
+function getCategoryPicture(exercise: Exercise): PictureName {
+  if (exercise.category !== 'strength') {
+    return exercise.category === 'cardio' ? 'running' : 'yoga';
+  }
+  const [group] = listMuscleGroups([exercise]);
+  return group && !exercise.equipment.includes('barbell')
+    ? PICTURES_BY_MUSCLE_GROUP[group]
+    : 'lifting';
+}
+
+export function getExercisePicture(exercise: Exercise): PictureName {
+  return PICTURES_BY_EXERCISE_ID[exercise.id] ?? getCategoryPicture(exercise);
 }

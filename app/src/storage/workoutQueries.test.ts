@@ -29,6 +29,16 @@ it('orders the workouts of one date by start time', async () => {
   );
 });
 
+it('excludes exercise entries after the end date', async () => {
+  const database = await createDatabase({
+    w1: { date: '2027-01-08', exercises: [benchPress] },
+  });
+
+  expect(
+    listExerciseHistory(database, benchPress, { end: '2027-01-07' }),
+  ).toEqual([]);
+});
+
 it('lists an exercise only from done workouts', async () => {
   const database = await createDatabase({
     done: { exercises: [benchPress] },
@@ -60,7 +70,7 @@ it.each([
   ],
   [
     'listExerciseHistory',
-    database => listExerciseHistory(database, benchPress, 1),
+    database => listExerciseHistory(database, benchPress, { limit: 1 }),
   ],
 ])(
   '%s reads the state index in order, without a sort',

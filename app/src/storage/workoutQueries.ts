@@ -19,6 +19,9 @@ export type WorkoutQuery = Partial<DateRange> & {
   limit?: number;
 };
 
+const FIRST_DATE = '0000-01-01';
+const LAST_DATE = '9999-12-31';
+
 // SQLite uses the `workouts_by_state` index only for these exact expressions.
 const STATE = "json_extract(data, '$.state')";
 const STARTED_AT = "json_extract(data, '$.startedAt')";
@@ -28,8 +31,8 @@ export function listWorkouts(
   database: SqlDatabase,
   {
     state,
-    start = '0000-01-01',
-    end = '9999-12-31',
+    start = FIRST_DATE,
+    end = LAST_DATE,
     isNewestFirst,
     limit = -1,
   }: WorkoutQuery,
@@ -60,18 +63,18 @@ export function findRunningWorkout(
 export function listExerciseHistory(
   database: SqlDatabase,
   { exerciseId, name }: ExerciseReference,
-  limit = -1,
+  { end = LAST_DATE, limit = -1 }: Pick<WorkoutQuery, 'end' | 'limit'> = {},
 ): LoggedExercise[] {
   // `instr` skips most workouts without parsing their JSON.
   return database
     .execute<{ workoutId: string; date: LocalDate; json: string }>(
       `SELECT records.id AS workoutId, date, exercise.value AS json
        FROM records, json_each(data, '$.exercises') AS exercise
-       WHERE records.type = 'workout' AND ${STATE} = 'done'
+       WHERE records.type = 'workout' AND ${STATE} = 'done' AND date <= ?3
          AND (instr(data, json_quote(?1)) OR instr(data, json_quote(?2)))
          AND coalesce(exercise.value ->> 'exerciseId' = ?1, exercise.value ->> 'name' = ?2)
-       ORDER BY date DESC, ${STARTED_AT} DESC LIMIT ?3`,
-      [exerciseId, name, limit],
+       ORDER BY date DESC, ${STARTED_AT} DESC LIMIT ?4`,
+      [exerciseId, name, end, limit],
     )
     .map(({ json, ...workout }) => ({ ...JSON.parse(json), ...workout }));
 }

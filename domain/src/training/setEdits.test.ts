@@ -1,5 +1,10 @@
 import { describe, expect, it } from 'vitest';
-import { appendSet, listLinkedSetIndexes, listSetNumbers } from './setEdits.ts';
+import {
+  addWarmUpSet,
+  appendSet,
+  listLinkedSetIndexes,
+  listSetNumbers,
+} from './setEdits.ts';
 import { createSets } from './workoutSets.ts';
 
 function buildSets(...setValues) {
@@ -36,6 +41,14 @@ it('appends an unfinished copy of the last set', () => {
     reps: 8,
     isDone: false,
   });
+});
+
+it('adds a warm-up set after the existing ones', () => {
+  expect(
+    addWarmUpSet(buildSets({ isWarmUp: true, loadKg: 20 }, {})).map(
+      set => set.loadKg,
+    ),
+  ).toEqual([20, null, 60]);
 });
 
 it('numbers only working sets', () => {

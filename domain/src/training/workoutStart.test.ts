@@ -18,7 +18,7 @@ it.each([
 describe('resolveStartMs', () => {
   function resolveStart(startedAt, edits) {
     const startMs = resolveStartMs(
-      { date: TEST_DATE, startedAt },
+      { date: TEST_DATE, startedAt, durationMin: 1 },
       { date: TEST_DATE, time: null, durationMin: 30, ...edits },
       { nowMs: Date.parse(TEST_INSTANT), timeZone: 'Europe/Berlin' },
     );
@@ -38,6 +38,12 @@ describe('resolveStartMs', () => {
   it('keeps an unedited start that was recorded in another time zone', () => {
     expect(resolveStart('2027-01-07T21:10:42.000Z')).toBe(
       '2027-01-07T21:10:42.000Z',
+    );
+  });
+
+  it('moves the start back when a longer duration would end in the future', () => {
+    expect(resolveStart('2027-01-08T15:19:00.000Z')).toBe(
+      '2027-01-08T14:50:00.000Z',
     );
   });
 

@@ -20,25 +20,27 @@ export function parseStartTime(text: string): LocalTime | null {
 
 /**
  * The start of `workout` after the edits; a `null` time was not edited. A workout
- * that never started is taken to end at the current time of day.
+ * that never started, or was lengthened past the present, ends at the current time of day.
  */
 export function resolveStartMs(
-  workout: Pick<Workout, 'date' | 'startedAt'>,
+  workout: Pick<Workout, 'date' | 'startedAt' | 'durationMin'>,
   { date, time, durationMin }: StartEdits,
   { nowMs, timeZone }: { nowMs: number; timeZone: string },
 ): number {
   if (time !== null) {
     return getInstantMs(date, time, timeZone);
   }
-  if (workout.startedAt === null) {
-    const endMs = getInstantMs(date, getLocalTime(nowMs, timeZone), timeZone);
-    return Math.max(
-      endMs - durationMin * millisecondsInMinute,
-      getInstantMs(date, '00:00', timeZone),
-    );
+  const durationMs = durationMin * millisecondsInMinute;
+  if (workout.startedAt !== null) {
+    const recordedMs = Date.parse(workout.startedAt);
+    const startMs =
+      date === workout.date
+        ? recordedMs
+        : getInstantMs(date, getLocalTime(recordedMs, timeZone), timeZone);
+    if (durationMin <= workout.durationMin || startMs + durationMs <= nowMs) {
+      return startMs;
+    }
   }
-  const startMs = Date.parse(workout.startedAt);
-  return date === workout.date
-    ? startMs
-    : getInstantMs(date, getLocalTime(startMs, timeZone), timeZone);
+  const endMs = getInstantMs(date, getLocalTime(nowMs, timeZone), timeZone);
+  return Math.max(endMs - durationMs, getInstantMs(date, '00:00', timeZone));
 }

@@ -7,9 +7,9 @@ import {
 import { xor } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { StepperField } from '../../hooks/workouts/useStepperField';
+import type { StepperField } from '../../hooks/useStepperField';
 import { AppText } from '../AppText';
-import { ChipGroup } from '../exercises/ChipGroup';
+import { ChipGroup } from '../forms/ChipGroup';
 import { SegmentedControl } from '../forms/SegmentedControl';
 import { Stepper } from '../forms/Stepper';
 import { Column } from '../layout/Stack';

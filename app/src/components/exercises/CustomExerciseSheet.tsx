@@ -11,10 +11,10 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWriteRecords } from '../../hooks/useWriteRecords';
 import { Button } from '../Button';
+import { ChipGroup } from '../forms/ChipGroup';
 import { SegmentedControl } from '../forms/SegmentedControl';
 import { TextField } from '../forms/TextField';
 import { Sheet } from '../overlays/Sheet';
-import { ChipGroup } from './ChipGroup';
 
 export type CustomExerciseDraft = CustomExercise & { id: string };
 

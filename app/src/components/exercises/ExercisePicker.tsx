@@ -3,7 +3,7 @@ import { xorBy } from 'es-toolkit';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../Button';
-import { ModalScreen } from '../workouts/ModalScreen';
+import { ModalScreen } from '../overlays/ModalScreen';
 import { CreateExerciseButton } from './CreateExerciseButton';
 import { ExerciseBrowser } from './ExerciseBrowser';
 import { ExerciseSheet } from './ExerciseDetails';

@@ -8,10 +8,11 @@ import { useTranslation } from 'react-i18next';
 import { ExerciseEditorContext } from '../../context/ExerciseEditorContext';
 import { useDraftExercises } from '../../hooks/workouts/useDraftExercises';
 import { useSetValidation } from '../../hooks/workouts/useSetValidation';
+import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { TextField } from '../forms/TextField';
+import { ModalScreen } from '../overlays/ModalScreen';
 import { ExerciseCards } from '../workoutLog/ExerciseCards';
-import { ModalScreen } from '../workouts/ModalScreen';
 
 type Props = {
   heading: string;
@@ -30,7 +31,9 @@ export function SessionEditor({
 }: Props): ReactNode {
   const { t } = useTranslation();
   const [title, setTitle] = useState(template.title);
-  const { exercises, editor, isDirty } = useDraftExercises(template.exercises);
+  const { exercises, editor, isDirty } = useDraftExercises(template.exercises, {
+    isTemplate: true,
+  });
   const validateSets = useSetValidation(editor);
 
   function saveSession(): void {
@@ -65,6 +68,9 @@ export function SessionEditor({
         value={title}
         onChangeText={setTitle}
       />
+      <AppText variant="small" color="textMuted">
+        {t('programs.editor.loadHint')}
+      </AppText>
       <ExerciseEditorContext value={editor}>
         <ExerciseCards exercises={exercises} />
       </ExerciseEditorContext>

@@ -87,10 +87,10 @@ function SetTable({
   definition,
 }: Props): ReactNode {
   const { database } = useUser().storage;
-  const { log } = useExerciseEditor();
+  const { log, historyEndDate } = useExerciseEditor();
   const previousExercise = useMemo(
-    () => findPreviousExercise(database, { exerciseId, name }),
-    [database, exerciseId, name],
+    () => findPreviousExercise(database, { exerciseId, name }, historyEndDate),
+    [database, exerciseId, historyEndDate, name],
   );
   const previousSets = matchPreviousSets(sets, previousExercise?.sets ?? []);
   const setNumbers = listSetNumbers(sets);

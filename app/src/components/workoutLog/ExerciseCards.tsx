@@ -23,7 +23,7 @@ export function ExerciseCards({
 }): ReactNode {
   const { t } = useTranslation();
   const { database } = useUser().storage;
-  const { getExercises, setExercises } = useExerciseEditor();
+  const { getExercises, setExercises, isTemplate } = useExerciseEditor();
   const findExercise = useExerciseFinder();
   const showToast = useToast();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
@@ -32,7 +32,7 @@ export function ExerciseCards({
     const nextExercises = [
       ...getExercises(),
       ...definitions.map(definition =>
-        createPrefilledExercise(database, definition),
+        createPrefilledExercise(database, definition, { isTemplate }),
       ),
     ];
     if (nextExercises.length > MAX_EXERCISE_COUNT) {

@@ -65,7 +65,7 @@ function ReplacementPicker({
 }: SheetProps): ReactNode {
   const { t } = useTranslation();
   const { database } = useUser().storage;
-  const { patchExercise } = useExerciseEditor();
+  const { patchExercise, isTemplate } = useExerciseEditor();
   const showToast = useToast();
 
   function replaceExercise([replacement]: Exercise[]): void {
@@ -73,7 +73,7 @@ function ReplacementPicker({
       replacement &&
       patchExercise(
         exerciseIndex,
-        createPrefilledExercise(database, replacement),
+        createPrefilledExercise(database, replacement, { isTemplate }),
       )
     ) {
       showToast({

@@ -5,6 +5,7 @@ import {
   suggestDurationMin,
   type Workout,
 } from '@sorrel/domain';
+import { secondsInMinute } from 'date-fns/constants';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -27,7 +28,10 @@ export function LiveFigures({ workout }: { workout: Workout }): ReactNode {
   const doneExercises = filterSets(workout.exercises, set => set.isDone);
   const kcal = estimateKcal({
     ...workout,
-    durationMin: suggestDurationMin(workout, clock.getNowMs()),
+    durationMin: Math.min(
+      elapsedSeconds / secondsInMinute,
+      suggestDurationMin(workout, clock.getNowMs()),
+    ),
   });
 
   return (

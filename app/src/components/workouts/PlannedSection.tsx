@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { addDays, getProgramWorkoutId, type RecordWrite } from '@sorrel/domain';
+import { addDays, type RecordWrite } from '@sorrel/domain';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -8,7 +8,7 @@ import { useUser } from '../../context/SessionContext';
 import { useTheme } from '../../context/ThemeContext';
 import { joinDetails } from '../../helpers/workoutFormat.helper';
 import { useToday } from '../../hooks/useClock';
-import { useRecord, useRecords } from '../../hooks/useRecords';
+import { useRecords } from '../../hooks/useRecords';
 import { useWriteRecords } from '../../hooks/useWriteRecords';
 import { useKcalEstimate } from '../../hooks/workouts/useKcalEstimate';
 import { usePlanWorkout } from '../../hooks/workouts/usePlanWorkout';
@@ -26,44 +26,11 @@ import { ListRow } from '../layout/ListRow';
 import { SectionHeader } from '../layout/SectionHeader';
 import { Picture } from '../Picture';
 import { EmptyState } from '../states/EmptyState';
-import { WorkoutHero } from './WorkoutHero';
+import { NextWorkoutCard } from './NextWorkoutCard';
 import { WorkoutRow } from './WorkoutRow';
 
 const PAGE_SIZE = 8;
 const MAX_MISSED_ROW_COUNT = 3;
-
-function NextWorkoutCard({ workout }: { workout: WorkoutRecord }): ReactNode {
-  const { t } = useTranslation();
-  const { formatRelativeDate } = useFormat();
-  const today = useToday();
-  const { startPlannedWorkout } = useStartWorkout();
-  const program = useRecord('program', workout.programId);
-  const week = program?.days.find(
-    day => getProgramWorkoutId(program, day) === workout.id,
-  )?.week;
-  const isRunning = workout.state === 'in_progress';
-
-  return (
-    <WorkoutHero
-      workout={workout}
-      caption={joinDetails(
-        isRunning
-          ? t('workouts.inProgress')
-          : formatRelativeDate(workout.date, today),
-        week !== undefined &&
-          t('programs.weekOf', { week, weekCount: program?.weeks }),
-      )}
-    >
-      <Button
-        label={t(
-          isRunning ? 'workouts.resumeWorkout' : 'workouts.startWorkout',
-        )}
-        icon="play"
-        onPress={() => startPlannedWorkout(workout)}
-      />
-    </WorkoutHero>
-  );
-}
 
 function NothingPlannedState(): ReactNode {
   const { t } = useTranslation();

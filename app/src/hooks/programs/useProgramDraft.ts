@@ -7,10 +7,7 @@ import {
 import { isEqual } from 'es-toolkit';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  type StepperField,
-  useStepperField,
-} from '../workouts/useStepperField';
+import { type StepperField, useStepperField } from '../useStepperField';
 
 type ProgramContent = Pick<Program, 'name' | 'weeks' | 'days'>;
 

@@ -3,6 +3,7 @@ import { isEqual } from 'es-toolkit';
 import { useState } from 'react';
 import {
   createExerciseEditor,
+  type EditorOptions,
   type ExerciseEditor,
 } from '../../helpers/exerciseEditor.helper';
 
@@ -30,10 +31,12 @@ function createDraftEditor(
 /** Exercises that a form edits in memory until it is saved. */
 export function useDraftExercises(
   initialExercises: WorkoutExercise[],
+  options: EditorOptions,
 ): DraftExercises {
   const [exercises, setExercises] = useState(initialExercises);
-  const [editor] = useState(() =>
-    createDraftEditor(initialExercises, setExercises),
-  );
+  const [editor] = useState(() => ({
+    ...createDraftEditor(initialExercises, setExercises),
+    ...options,
+  }));
   return { exercises, editor, isDirty: !isEqual(exercises, initialExercises) };
 }

@@ -1,14 +1,16 @@
 import { DEFAULT_REST_SECONDS, type WorkoutExercise } from '@sorrel/domain';
 import { useMemo } from 'react';
 import { useDependencies } from '../../context/AppContext';
-import type { ExerciseEditorValue } from '../../context/ExerciseEditorContext';
 import { useUser } from '../../context/SessionContext';
-import { createExerciseEditor } from '../../helpers/exerciseEditor.helper';
+import {
+  createExerciseEditor,
+  type ExerciseEditor,
+} from '../../helpers/exerciseEditor.helper';
 import { useWriteRecords } from '../useWriteRecords';
 import { useRestTimer } from './useRestTimer';
 
 /** An editor that stores every change to workout `workoutId` at once. */
-export function useWorkoutLogEditor(workoutId: string): ExerciseEditorValue {
+export function useWorkoutLogEditor(workoutId: string): ExerciseEditor {
   const { records } = useUser().storage;
   const { haptics } = useDependencies();
   const writeRecords = useWriteRecords();

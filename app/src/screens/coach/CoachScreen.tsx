@@ -24,8 +24,8 @@ import {
 } from '../../hooks/coach/useCoach';
 import { useAccount } from '../../hooks/useAccount';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { useStepperField } from '../../hooks/useStepperField';
 import { usePlanWorkout } from '../../hooks/workouts/usePlanWorkout';
-import { useStepperField } from '../../hooks/workouts/useStepperField';
 import { getErrorCode } from '../../services/apiClient';
 import type { WorkoutsNavigation } from '../../types/routes/workouts.type';
 

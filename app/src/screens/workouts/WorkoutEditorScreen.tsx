@@ -1,4 +1,4 @@
-import { estimateDurationMin } from '@sorrel/domain';
+import { addDays, estimateDurationMin } from '@sorrel/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
@@ -29,7 +29,10 @@ export function WorkoutEditorScreen({
     exercises,
     editor,
     isDirty: hasEditedExercises,
-  } = useDraftExercises(workout.exercises);
+  } = useDraftExercises(workout.exercises, {
+    historyEndDate:
+      workout.state === 'done' ? addDays(workout.date, -1) : undefined,
+  });
   const validateSets = useSetValidation(editor);
   const isDurationEstimated =
     workout.state !== 'done' && hasEditedExercises && exercises.length > 0;

@@ -68,10 +68,12 @@ describe('planned', () => {
     expect(records.getRecord('workout', 'w0').date).toBe('2027-01-12');
   });
 
-  it('skips a workout', async () => {
-    const records = await openSection('Planned', [missedWorkout]);
+  it('skips the workout of today', async () => {
+    const records = await openSection('Planned', [{}]);
 
-    await chooseAction('Skip');
+    await pressControl('View');
+    await pressControl('Options for Upper body');
+    await pressControl('Skip');
 
     expect(records.getRecord('workout', 'w0').state).toBe('skipped');
   });

@@ -1,7 +1,7 @@
 import { clamp } from 'es-toolkit';
 import { useState } from 'react';
-import type { NumberFieldOptions } from '../../helpers/numberField.helper';
-import { useNumberFields } from '../useNumberFields';
+import type { NumberFieldOptions } from '../helpers/numberField.helper';
+import { useNumberFields } from './useNumberFields';
 
 type Options = Pick<NumberFieldOptions, 'range'> & {
   quantity: 'count' | 'minutes';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { AppText } from '../AppText';
-import { Chip } from '../forms/Chip';
 import { Column, Row } from '../layout/Stack';
+import { Chip } from './Chip';
 
 type Props<Value> = {
   label: string;

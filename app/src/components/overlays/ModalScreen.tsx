@@ -6,7 +6,7 @@ import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
 import { Screen } from '../layout/Screen';
 import { ScreenHeader } from '../layout/ScreenHeader';
-import { Overlay } from '../overlays/Overlay';
+import { Overlay } from './Overlay';
 
 type Props = {
   title: string;
