@@ -1,4 +1,4 @@
-import { Injectable, type OnModuleInit } from '@nestjs/common';
+import { Injectable, Logger, type OnModuleInit } from '@nestjs/common';
 import type { SessionRequest } from '@sorrel/domain';
 import { EmailCodesService } from '../auth/emailCodes.service.ts';
 import { SessionsService } from '../auth/sessions.service.ts';
@@ -10,6 +10,7 @@ import { UsersRepository } from '../users/users.repository.ts';
 
 @Injectable()
 export class AccountDeletionService implements OnModuleInit {
+  private readonly logger = new Logger(AccountDeletionService.name);
   constructor(
     private readonly usersRepository: UsersRepository,
     private readonly emailCodesService: EmailCodesService,
@@ -29,12 +30,14 @@ export class AccountDeletionService implements OnModuleInit {
   }
 
   /** Makes the account unreachable at once. The purge job removes its rows. */
-  deleteAccount(userId: string): Promise<void> {
-    return this.database.runInTransaction(async () => {
+  async deleteAccount(userId: string): Promise<void> {
+    await this.database.runInTransaction(async () => {
       await this.usersRepository.markUserDeleted(userId, this.clock.getNow());
       await this.sessionsService.revokeAllSessions(userId);
       await this.groupAccountService.leaveAllGroups(userId);
     });
+    // After a database restore, the operator repeats the deletions in this log.
+    this.logger.warn(`account ${userId} deleted`);
   }
 
   /** Returns false when the verified address has no account. */
