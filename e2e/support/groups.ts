@@ -9,7 +9,7 @@ import {
 } from './test.ts';
 
 /** A finished workout, and two weights that lower the trend by 0.4 kg. */
-export function buildProgressRecords() {
+function buildProgressRecords() {
   const today = getToday();
   const yesterday = addDays(today, -1);
   return [

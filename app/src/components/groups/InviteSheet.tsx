@@ -16,6 +16,25 @@ import { PrivacyNote } from './PrivacyNote';
 
 type Props = { group: Group; onClose: () => void };
 
+function InviteCodeCard({ code }: { code: string }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <DarkCard style={styles.card}>
+      <AppText variant="small" color="textMuted">
+        {t('groups.inviteCode')}
+      </AppText>
+      <AppText
+        selectable
+        variant="display"
+        maxFontSizeMultiplier={1}
+        style={styles.code}
+      >
+        {code}
+      </AppText>
+    </DarkCard>
+  );
+}
+
 export function InviteSheet({ group, onClose }: Props): ReactNode {
   const { t } = useTranslation();
   const { sharing } = useDependencies();
@@ -56,19 +75,7 @@ export function InviteSheet({ group, onClose }: Props): ReactNode {
         </>
       }
     >
-      <DarkCard style={styles.card}>
-        <AppText variant="small" color="textMuted">
-          {t('groups.inviteCode')}
-        </AppText>
-        <AppText
-          selectable
-          variant="display"
-          maxFontSizeMultiplier={1}
-          style={styles.code}
-        >
-          {code}
-        </AppText>
-      </DarkCard>
+      <InviteCodeCard code={code} />
       {group.members.length >= MAX_MEMBER_COUNT && (
         <Notice message={t('groups.invite.full')} />
       )}

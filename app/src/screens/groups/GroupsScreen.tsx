@@ -16,15 +16,50 @@ import { useGroups } from '../../hooks/groups/useGroups';
 import { useSyncRefreshControl } from '../../hooks/useSyncRefreshControl';
 import type { GroupsScreenProps } from '../../types/routes/groups.type';
 
+type AddGroupProps = { onCreate: () => void; onJoin: () => void };
+
+function EmptyGroups({ onCreate, onJoin }: AddGroupProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <EmptyState
+      picture="handshake"
+      title={t('groups.list.empty.title')}
+      message={t('groups.list.empty.message')}
+    >
+      <Button label={t('groups.create.title')} icon="plus" onPress={onCreate} />
+      <Button label={t('groups.join.title')} variant="text" onPress={onJoin} />
+    </EmptyState>
+  );
+}
+
+function AddGroupCard({ onCreate, onJoin }: AddGroupProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <ListCard>
+      <ListRow
+        leading={<Tile icon="plus" />}
+        title={t('groups.create.title')}
+        subtitle={t('groups.create.description')}
+        onPress={onCreate}
+      />
+      <ListRow
+        leading={<Tile icon="key-outline" />}
+        title={t('groups.join.title')}
+        subtitle={t('groups.join.description')}
+        onPress={onJoin}
+      />
+    </ListCard>
+  );
+}
+
 export function GroupsScreen({
   navigation,
 }: GroupsScreenProps<'Groups'>): ReactNode {
   const { t } = useTranslation();
   const query = useGroups();
   const refreshControl = useSyncRefreshControl();
-  const groups = query.data;
-  const openCreateGroup = (): void => navigation.navigate('CreateGroup');
-  const openJoinGroup = (): void => navigation.navigate('JoinGroup');
+  const groups = query.data ?? [];
+  const AddGroupActions = groups.length > 0 ? AddGroupCard : EmptyGroups;
 
   return (
     <Screen
@@ -33,47 +68,20 @@ export function GroupsScreen({
       header={<ScreenHeader title={t('groups.title')} leading="none" />}
     >
       <StaleDataNotice query={query} />
-      {!groups && <QueryFallback query={query} />}
-      {groups?.length === 0 && (
-        <EmptyState
-          picture="handshake"
-          title={t('groups.list.empty.title')}
-          message={t('groups.list.empty.message')}
-        >
-          <Button
-            label={t('groups.create.title')}
-            icon="plus"
-            onPress={openCreateGroup}
-          />
-          <Button
-            label={t('groups.join.title')}
-            variant="text"
-            onPress={openJoinGroup}
-          />
-        </EmptyState>
-      )}
-      {groups?.map(group => (
+      {groups.map(group => (
         <GroupCard
           key={group.id}
           group={group}
           onPress={() => navigation.navigate('Group', { groupId: group.id })}
         />
       ))}
-      {groups && groups.length > 0 && (
-        <ListCard>
-          <ListRow
-            leading={<Tile icon="plus" />}
-            title={t('groups.create.title')}
-            subtitle={t('groups.create.description')}
-            onPress={openCreateGroup}
-          />
-          <ListRow
-            leading={<Tile icon="key-outline" />}
-            title={t('groups.join.title')}
-            subtitle={t('groups.join.description')}
-            onPress={openJoinGroup}
-          />
-        </ListCard>
+      {query.data ? (
+        <AddGroupActions
+          onCreate={() => navigation.navigate('CreateGroup')}
+          onJoin={() => navigation.navigate('JoinGroup')}
+        />
+      ) : (
+        <QueryFallback query={query} />
       )}
     </Screen>
   );
