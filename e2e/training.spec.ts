@@ -1,3 +1,5 @@
+import { addDays } from '@sorrel/domain';
+import { buildWorkout } from '@sorrel/domain/test';
 import {
   createAccount,
   expect,
@@ -94,6 +96,27 @@ test('keeps a finished session when a second phone follows the same program', as
   ).toBeVisible();
   expect(await countWorkouts(account, 'planned')).toBe(17);
   await secondPage.close();
+});
+
+test('loads older workouts as the history is scrolled', async ({ page }) => {
+  const records = Array.from({ length: 100 }, (_, index) => ({
+    type: 'workout',
+    data: buildWorkout({
+      state: 'done',
+      title: `Session ${index + 1}`,
+      date: addDays(getToday(), -1 - index),
+    }),
+  }));
+  await openHome(page, await createAccount({ records }));
+  await openWorkoutsSection(page, 'History');
+  await page.getByText('Session 1', { exact: true }).hover();
+
+  await expect(async () => {
+    await page.mouse.wheel(0, 3000);
+    expect(await page.getByText('Session 100').isVisible()).toBe(true);
+  }).toPass();
+
+  expect(await page.getByText(/^Session \d+$/).count()).toBeLessThan(50);
 });
 
 test('saves an edited coach session as a planned workout', async ({ page }) => {

@@ -13,7 +13,7 @@ export const COACH_GOALS = [
   'mobility',
 ] as const;
 export const COACH_MINUTES_RANGE = { min: 10, max: 120 };
-export const MAX_COACH_REASON_LENGTH = 300;
+const MAX_COACH_REASON_LENGTH = 300;
 
 export const coachReasonSchema = createTextSchema(MAX_COACH_REASON_LENGTH).min(
   1,

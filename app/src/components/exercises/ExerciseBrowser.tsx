@@ -74,6 +74,30 @@ function ExerciseRow({
   );
 }
 
+function NoResultsState({
+  query,
+  onCreated,
+}: {
+  query: string;
+  onCreated: Handlers['onPress'];
+}): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <EmptyState
+      isCompact
+      picture="magnifier"
+      title={t('exercises.emptyTitle')}
+      message={t('exercises.emptyMessage')}
+    >
+      <CreateExerciseButton
+        label={t('exercises.custom.create')}
+        initialName={query.trim()}
+        onCreated={onCreated}
+      />
+    </EmptyState>
+  );
+}
+
 /** Search, filters and the virtualized results. */
 export function ExerciseBrowser({
   selectedIds = [],
@@ -121,18 +145,7 @@ export function ExerciseBrowser({
           </ListCardItem>
         )}
         ListEmptyComponent={
-          <EmptyState
-            isCompact
-            picture="magnifier"
-            title={t('exercises.emptyTitle')}
-            message={t('exercises.emptyMessage')}
-          >
-            <CreateExerciseButton
-              label={t('exercises.custom.create')}
-              initialName={query.trim()}
-              onCreated={handlers.onPress}
-            />
-          </EmptyState>
+          <NoResultsState query={query} onCreated={handlers.onPress} />
         }
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"

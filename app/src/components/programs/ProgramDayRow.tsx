@@ -16,6 +16,11 @@ import { SessionEditor } from './SessionEditor';
 
 export type ChangeDays = (days: ProgramDay[], undoMessage?: string) => void;
 type Props = { slot: ProgramSlot; days: ProgramDay[]; onChange: ChangeDays };
+type DayButtonProps = {
+  slot: ProgramSlot;
+  hasSession: boolean;
+  onPress: () => void;
+};
 type MenuProps = Props & { onCreate: () => void; onClose: () => void };
 
 const MAX_REUSABLE_SESSION_COUNT = 7;
@@ -55,6 +60,24 @@ function AddSessionMenu({
   );
 }
 
+function DayButton({ slot, hasSession, onPress }: DayButtonProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <IconButton
+      icon={hasSession ? 'close' : 'plus'}
+      variant={hasSession ? 'plain' : 'tonal'}
+      size={36}
+      label={t(
+        hasSession
+          ? 'programs.editor.removeSession'
+          : 'programs.editor.addSession',
+        slot,
+      )}
+      onPress={onPress}
+    />
+  );
+}
+
 export function ProgramDayRow(props: Props): ReactNode {
   const { t } = useTranslation();
   const { describeWorkout } = useWorkoutFormat();
@@ -84,16 +107,9 @@ export function ProgramDayRow(props: Props): ReactNode {
         subtitle={template && describeWorkout(template)}
         onPress={openDay}
         trailing={
-          <IconButton
-            icon={template ? 'close' : 'plus'}
-            variant={template ? 'plain' : 'tonal'}
-            size={36}
-            label={t(
-              template
-                ? 'programs.editor.removeSession'
-                : 'programs.editor.addSession',
-              slot,
-            )}
+          <DayButton
+            slot={slot}
+            hasSession={template !== undefined}
             onPress={template ? clearDay : openDay}
           />
         }

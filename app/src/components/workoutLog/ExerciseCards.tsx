@@ -15,16 +15,10 @@ import { ExercisePicker } from '../exercises/ExercisePicker';
 import { EmptyState } from '../states/EmptyState';
 import { ExerciseCard } from './ExerciseCard';
 
-/** The editable exercises of the nearest `ExerciseEditorContext`. */
-export function ExerciseCards({
-  exercises,
-}: {
-  exercises: WorkoutExercise[];
-}): ReactNode {
+function AddExercisesButton(): ReactNode {
   const { t } = useTranslation();
   const { database } = useUser().storage;
   const { getExercises, setExercises, isTemplate } = useExerciseEditor();
-  const findExercise = useExerciseFinder();
   const showToast = useToast();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
 
@@ -43,14 +37,34 @@ export function ExerciseCards({
     setExercises(nextExercises.slice(0, MAX_EXERCISE_COUNT));
   }
 
-  const addButton = (
-    <Button
-      label={t('workouts.exercise.add')}
-      icon="plus"
-      variant="tonal"
-      onPress={() => setIsPickerOpen(true)}
-    />
+  return (
+    <>
+      <Button
+        label={t('workouts.exercise.add')}
+        icon="plus"
+        variant="tonal"
+        onPress={() => setIsPickerOpen(true)}
+      />
+      {isPickerOpen && (
+        <ExercisePicker
+          title={t('workouts.exercise.add')}
+          onSelect={addExercises}
+          onClose={() => setIsPickerOpen(false)}
+        />
+      )}
+    </>
   );
+}
+
+/** The editable exercises of the nearest `ExerciseEditorContext`. */
+export function ExerciseCards({
+  exercises,
+}: {
+  exercises: WorkoutExercise[];
+}): ReactNode {
+  const { t } = useTranslation();
+  const findExercise = useExerciseFinder();
+
   return (
     <>
       {exercises.map((exercise, index) => (
@@ -62,7 +76,7 @@ export function ExerciseCards({
         />
       ))}
       {exercises.length > 0 ? (
-        addButton
+        <AddExercisesButton />
       ) : (
         <EmptyState
           isCompact
@@ -70,15 +84,8 @@ export function ExerciseCards({
           title={t('workouts.exercise.emptyTitle')}
           message={t('workouts.exercise.emptyMessage')}
         >
-          {addButton}
+          <AddExercisesButton />
         </EmptyState>
-      )}
-      {isPickerOpen && (
-        <ExercisePicker
-          title={t('workouts.exercise.add')}
-          onSelect={addExercises}
-          onClose={() => setIsPickerOpen(false)}
-        />
       )}
     </>
   );

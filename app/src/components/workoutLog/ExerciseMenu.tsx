@@ -96,16 +96,12 @@ function ReplacementPicker({
   );
 }
 
-function ActionsSheet({
-  exercise,
-  exerciseIndex,
-  onOpen,
-  onClose,
-}: SheetProps & { onOpen: (sheet: SheetName) => void }): ReactNode {
+function useExerciseListEdits({ exercise, exerciseIndex }: Props): {
+  moveExercise: (offset: number) => void;
+  removeExercise: () => void;
+} {
   const { t } = useTranslation();
-  const { formatSeconds } = useSetFormat();
-  const { getExercises, setExercises, patchExercise, updateSets } =
-    useExerciseEditor();
+  const { getExercises, setExercises } = useExerciseEditor();
   const showToast = useToast();
 
   function moveExercise(offset: number): void {
@@ -132,6 +128,23 @@ function ActionsSheet({
       });
     }
   }
+
+  return { moveExercise, removeExercise };
+}
+
+function ActionsSheet({
+  exercise,
+  exerciseIndex,
+  onOpen,
+  onClose,
+}: SheetProps & { onOpen: (sheet: SheetName) => void }): ReactNode {
+  const { t } = useTranslation();
+  const { formatSeconds } = useSetFormat();
+  const { getExercises, patchExercise, updateSets } = useExerciseEditor();
+  const { moveExercise, removeExercise } = useExerciseListEdits({
+    exercise,
+    exerciseIndex,
+  });
 
   const createItem = (
     action: keyof typeof ACTION_ICONS,

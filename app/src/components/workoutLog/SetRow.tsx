@@ -14,9 +14,8 @@ import {
 import { AppText } from '../AppText';
 import { FieldError } from '../forms/FieldError';
 import { Row } from '../layout/Stack';
-import { Touchable } from '../Touchable';
 import { SetCheckbox, SetInput, setTableStyles } from './SetControls';
-import { SetMenu } from './SetMenu';
+import { SetNumberButton } from './SetNumberButton';
 
 type Props = {
   exerciseName: string;
@@ -29,53 +28,73 @@ type Props = {
   columns: SetColumn[];
 };
 
-function SetRowContent({
-  exerciseName,
-  exerciseIndex,
-  set,
-  setIndex,
-  setNumber,
-  previousSet,
-  columns,
-}: Props): ReactNode {
+/** A set is not completed while it has invalid text, or neither reps nor a time. */
+function useSetCompletion(
+  { set, exerciseIndex, setIndex, columns }: Props,
+  inputError: string | undefined,
+): { toggleSet: () => void; error?: string } {
   const { t } = useTranslation();
-  const { colors } = useTheme();
-  const { formatSet } = useSetFormat();
   const { getExercises, updateSets, log } = useExerciseEditor();
-  const { getInputProps, error } = useSetInputs(set, exerciseIndex, setIndex);
-  const [isMenuOpen, setIsMenuOpen] = useState(false);
-  const [isSubmitted, setIsSubmitted] = useState(false);
-  const label = t(
-    setNumber ? 'workouts.sets.label' : 'workouts.sets.warmUpLabel',
-    { name: exerciseName, number: setNumber },
-  );
-  const missingResultError = t(
-    columns.includes('reps')
-      ? 'workouts.sets.missingReps'
-      : 'workouts.sets.missingTime',
-  );
+  const [wasRefused, setWasRefused] = useState(false);
 
   function toggleSet(): void {
     const isDone = !set.isDone;
-    const isRefused = isDone && (error !== undefined || !hasSetResult(set));
-    setIsSubmitted(isRefused);
+    const isRefused =
+      isDone && (inputError !== undefined || !hasSetResult(set));
+    setWasRefused(isRefused);
     if (isRefused) {
       return;
     }
     Keyboard.dismiss();
+    const isStored = updateSets(exerciseIndex, sets =>
+      patchSets(sets, [setIndex], { isDone }),
+    );
     const exercise = getExercises()[exerciseIndex];
-    if (
-      updateSets(exerciseIndex, sets =>
-        patchSets(sets, [setIndex], { isDone }),
-      ) &&
-      isDone &&
-      exercise
-    ) {
+    if (isStored && isDone && exercise) {
       log?.onSetCompleted(exercise);
     }
   }
 
+  const resultError = t(
+    columns.includes('reps')
+      ? 'workouts.sets.missingReps'
+      : 'workouts.sets.missingTime',
+  );
+  return {
+    toggleSet,
+    error:
+      inputError ??
+      (wasRefused && !hasSetResult(set) ? resultError : undefined),
+  };
+}
+
+function PreviousSetText({ set }: { set?: WorkoutSet }): ReactNode {
+  const { formatSet } = useSetFormat();
+  return (
+    <AppText
+      variant="small"
+      color="textMuted"
+      align="center"
+      style={setTableStyles.previous}
+    >
+      {set ? formatSet(set, { isCompact: true }) : '–'}
+    </AppText>
+  );
+}
+
+function SetRowContent(props: Props): ReactNode {
+  const { exerciseName, exerciseIndex, set, setIndex, setNumber } = props;
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { log } = useExerciseEditor();
+  const inputs = useSetInputs(set, exerciseIndex, setIndex);
+  const { toggleSet, error } = useSetCompletion(props, inputs.error);
+  const label = t(
+    setNumber ? 'workouts.sets.label' : 'workouts.sets.warmUpLabel',
+    { name: exerciseName, number: setNumber },
+  );
   const isCompleted = log !== undefined && set.isDone;
+
   return (
     <>
       <Row
@@ -86,34 +105,20 @@ function SetRowContent({
           isCompleted && { backgroundColor: colors.primaryContainer },
         ]}
       >
-        <Touchable
-          aria-label={t('workouts.options', { name: label })}
-          hitSlop={7}
-          onPress={() => setIsMenuOpen(true)}
-          style={[setTableStyles.number, styles.number]}
-        >
-          <AppText
-            variant="label"
-            color={setNumber ? 'text' : 'warning'}
-            align="center"
-          >
-            {setNumber ?? t('workouts.sets.warmUpInitial')}
-          </AppText>
-        </Touchable>
-        <AppText
-          variant="small"
-          color="textMuted"
-          align="center"
-          style={setTableStyles.previous}
-        >
-          {previousSet ? formatSet(previousSet, { isCompact: true }) : '–'}
-        </AppText>
-        {columns.map(column => (
+        <SetNumberButton
+          title={label}
+          set={set}
+          setNumber={setNumber}
+          exerciseIndex={exerciseIndex}
+          setIndex={setIndex}
+        />
+        <PreviousSetText set={props.previousSet} />
+        {props.columns.map(column => (
           <SetInput
             key={column}
             aria-label={t(`workouts.sets.inputs.${column}`, { label })}
             isCompleted={isCompleted}
-            {...getInputProps(column)}
+            {...inputs.getInputProps(column)}
           />
         ))}
         {log && (
@@ -124,22 +129,7 @@ function SetRowContent({
           />
         )}
       </Row>
-      <FieldError
-        align="center"
-        message={
-          error ??
-          (isSubmitted && !hasSetResult(set) ? missingResultError : undefined)
-        }
-      />
-      {isMenuOpen && (
-        <SetMenu
-          title={label}
-          set={set}
-          exerciseIndex={exerciseIndex}
-          setIndex={setIndex}
-          onClose={() => setIsMenuOpen(false)}
-        />
-      )}
+      <FieldError align="center" message={error} />
     </>
   );
 }
@@ -148,5 +138,4 @@ export const SetRow = memo(SetRowContent, isEqual);
 
 const styles = StyleSheet.create({
   row: { paddingVertical: 3, borderRadius: RADII.tile },
-  number: { minHeight: 44, justifyContent: 'center' },
 });

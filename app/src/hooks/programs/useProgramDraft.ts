@@ -11,7 +11,7 @@ import { type StepperField, useStepperField } from '../useStepperField';
 
 type ProgramContent = Pick<Program, 'name' | 'weeks' | 'days'>;
 
-type ProgramDraft = {
+export type ProgramDraft = {
   nameProps: {
     value: string;
     error?: string;

@@ -6,10 +6,12 @@ import {
   type WorkoutSet,
 } from '@sorrel/domain';
 import { secondsInMinute } from 'date-fns/constants';
+import type { TFunction } from 'i18next';
 import { useEffect, useId, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { ZodSafeParseResult } from 'zod';
 import { useExerciseEditor } from '../../context/ExerciseEditorContext';
-import { useFormat } from '../../context/FormatContext';
+import { type Formatter, useFormat } from '../../context/FormatContext';
 import {
   createNumberField,
   type NumberFieldOptions,
@@ -55,6 +57,42 @@ const COLUMN_OPTIONS: Record<
 };
 const INPUT_DECIMAL_COUNT = 2;
 
+function formatColumn(
+  column: SetColumn,
+  set: WorkoutSet,
+  formatter: Formatter,
+): string {
+  const { field, quantity } = COLUMN_OPTIONS[column];
+  const divisor = column === 'minutes' ? secondsInMinute : 1;
+  return set[field] === null
+    ? ''
+    : formatter.formatInput(
+        quantity,
+        set[field] / divisor,
+        INPUT_DECIMAL_COUNT,
+      );
+}
+
+function parseColumn(
+  column: SetColumn,
+  text: string,
+  formatter: Formatter,
+  t: TFunction,
+): ZodSafeParseResult<number | null> {
+  const { optionalSchema } = createNumberField(
+    COLUMN_OPTIONS[column],
+    formatter,
+    t,
+  );
+  return optionalSchema
+    .transform(value =>
+      value && column === 'minutes'
+        ? Math.round(value * secondsInMinute)
+        : value,
+    )
+    .safeParse(text);
+}
+
 /** Stores each valid keystroke. Invalid text stays in its input, with an error, until it is corrected. */
 export function useSetInputs(
   set: WorkoutSet,
@@ -77,29 +115,13 @@ export function useSetInputs(
     return () => void invalidRowIds.delete(rowId);
   }, [error, invalidRowIds, rowId]);
 
-  function formatColumn(column: SetColumn): string {
-    const { field, quantity } = COLUMN_OPTIONS[column];
-    const divisor = column === 'minutes' ? secondsInMinute : 1;
-    return set[field] === null
-      ? ''
-      : formatter.formatInput(
-          quantity,
-          set[field] / divisor,
-          INPUT_DECIMAL_COUNT,
-        );
-  }
-
   function changeText(column: SetColumn, text: string): void {
-    const { field, ...options } = COLUMN_OPTIONS[column];
+    const { field } = COLUMN_OPTIONS[column];
     // Fixed at the first keystroke, so that typing 105 does not capture a following set of 10.
     const linkedIndexes =
       edits[column]?.linkedIndexes ??
       listLinkedSetIndexes(getSets(exerciseIndex), setIndex, field);
-    const result = createNumberField(
-      options,
-      formatter,
-      t,
-    ).optionalSchema.safeParse(text);
+    const result = parseColumn(column, text, formatter, t);
     setEdits({
       ...edits,
       [column]: {
@@ -109,12 +131,8 @@ export function useSetInputs(
       },
     });
     if (result.success) {
-      const value =
-        result.data && column === 'minutes'
-          ? Math.round(result.data * secondsInMinute)
-          : result.data;
       updateSets(exerciseIndex, sets =>
-        patchSets(sets, linkedIndexes, { [field]: value }),
+        patchSets(sets, linkedIndexes, { [field]: result.data }),
       );
     }
   }
@@ -122,7 +140,7 @@ export function useSetInputs(
   return {
     error,
     getInputProps: column => ({
-      value: edits[column]?.text ?? formatColumn(column),
+      value: edits[column]?.text ?? formatColumn(column, set, formatter),
       isInvalid: Boolean(edits[column]?.error),
       onChangeText: text => changeText(column, text),
       onBlur: () =>

@@ -43,6 +43,8 @@ type FormContext = {
   suggestKcal: (durationMin: number) => number;
 };
 
+type FieldState = { text: string; value: number; error?: string };
+
 const NUMBER_OPTIONS = {
   durationMin: { quantity: 'minutes', range: WORKOUT_DURATION_MIN_RANGE },
   kcalBurned: { quantity: 'energy', range: WORKOUT_KCAL_RANGE },
@@ -53,7 +55,7 @@ function evaluateNumber(
   initialValue: number,
   edits: Partial<FieldTexts>,
   { formatter, t }: FormContext,
-): { text: string; value: number; error?: string } {
+): FieldState {
   const field = createNumberField(
     { ...NUMBER_OPTIONS[name], initialValue, isInteger: true },
     formatter,
@@ -68,13 +70,36 @@ function evaluateNumber(
   };
 }
 
+function evaluateStart(
+  workout: Workout,
+  { date, durationMin }: Workout,
+  typedText: string | undefined,
+  context: FormContext,
+): FieldState {
+  const { t, timeZone, nowMs } = context;
+  const time = parseStartTime(typedText ?? '');
+  const value = resolveStartMs(workout, { date, durationMin, time }, context);
+  const text = typedText ?? getLocalTime(value, timeZone);
+  if (typedText !== undefined && time === null) {
+    return { text, value, error: t('workouts.form.invalidTime') };
+  }
+  // A recorded start is accepted as it is, because the phone that wrote it may have had another clock.
+  const isEdited = typedText !== undefined || date !== workout.date;
+  const isFuture = workout.state === 'done' && isEdited && value > nowMs;
+  return {
+    text,
+    value,
+    error: isFuture ? t('workouts.form.futureTime') : undefined,
+  };
+}
+
 /** A field that the user has not edited shows its suggestion, which follows the other fields. */
 function evaluateForm(
   workout: Workout,
   edits: Partial<FieldTexts>,
   context: FormContext,
 ): { texts: FieldTexts; errors: Partial<FieldTexts>; result: Workout } {
-  const { t, timeZone, nowMs, suggestKcal } = context;
+  const { t, suggestKcal } = context;
   const {
     title = workout.title,
     date = workout.date,
@@ -103,34 +128,25 @@ function evaluateForm(
     kcalBurned: kcal.value,
     notes: notes.trim() || null,
   };
-  const typedTime = parseStartTime(edits.startTime ?? '');
-  const startMs = resolveStartMs(
-    workout,
-    { date, durationMin, time: typedTime },
-    { nowMs, timeZone },
-  );
-  const errors: Partial<FieldTexts> = {
+  const start = evaluateStart(workout, result, edits.startTime, context);
+  const errors = {
     durationMin: duration.error,
     kcalBurned: kcal.error,
+    startTime: start.error,
   };
-  if (edits.startTime !== undefined && typedTime === null) {
-    errors.startTime = t('workouts.form.invalidTime');
-  } else if (workout.state === 'done' && startMs > nowMs) {
-    errors.startTime = t('workouts.form.futureTime');
-  }
 
-  const startTime = edits.startTime ?? getLocalTime(startMs, timeZone);
   return {
     texts: {
       title,
       date,
       notes,
-      startTime,
+      startTime: start.text,
       durationMin: duration.text,
       kcalBurned: kcal.text,
     },
     errors,
-    result: workout.state === 'done' ? finishWorkout(result, startMs) : result,
+    result:
+      workout.state === 'done' ? finishWorkout(result, start.value) : result,
   };
 }
 

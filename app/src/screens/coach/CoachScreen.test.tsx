@@ -72,6 +72,16 @@ it('saves a session that was built before process death', async () => {
   ]);
 });
 
+it('opens the paywall when the quota is used', async () => {
+  await openCoach(buildErrorResponse(402, 'quota_exceeded'));
+
+  await pressControl('Build my session');
+
+  expect(
+    await screen.findByText(/used this week’s free coach session/),
+  ).toBeOnTheScreen();
+});
+
 it('needs a connection while offline', async () => {
   const { connectivity } = await openCoach();
 

@@ -1,3 +1,4 @@
+import type { CoachDraft } from '@sorrel/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -13,6 +14,33 @@ import { WorkoutHero } from '../../components/workouts/WorkoutHero';
 import { useToday } from '../../hooks/useClock';
 import { useSaveWorkout } from '../../hooks/workouts/useSaveWorkout';
 import type { WorkoutsScreenProps } from '../../types/routes/workouts.type';
+
+function DraftDetails({ draft }: { draft: CoachDraft }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <>
+      <WorkoutHero
+        workout={draft}
+        caption={t(
+          draft.isStandard
+            ? 'coach.session.standard'
+            : 'coach.session.personal',
+        )}
+      >
+        <AppText>{draft.reason}</AppText>
+      </WorkoutHero>
+      {draft.isStandard && (
+        <Notice
+          tone="neutral"
+          icon="information-outline"
+          message={t('coach.session.standardNotice')}
+        />
+      )}
+      <Disclaimer />
+      <ExerciseSummaryList exercises={draft.exercises} />
+    </>
+  );
+}
 
 export function CoachSessionScreen({
   navigation,
@@ -55,25 +83,7 @@ export function CoachSessionScreen({
         </Row>
       }
     >
-      <WorkoutHero
-        workout={workout}
-        caption={t(
-          draft.isStandard
-            ? 'coach.session.standard'
-            : 'coach.session.personal',
-        )}
-      >
-        <AppText>{draft.reason}</AppText>
-      </WorkoutHero>
-      {draft.isStandard && (
-        <Notice
-          tone="neutral"
-          icon="information-outline"
-          message={t('coach.session.standardNotice')}
-        />
-      )}
-      <Disclaimer />
-      <ExerciseSummaryList exercises={workout.exercises} />
+      <DraftDetails draft={workout} />
     </Screen>
   );
 }

@@ -11,7 +11,10 @@ import { WeekEditor } from '../../components/programs/WeekEditor';
 import { Notice } from '../../components/states/Notice';
 import { useToast } from '../../context/ToastContext';
 import { useProgramActions } from '../../hooks/programs/useProgramActions';
-import { useProgramDraft } from '../../hooks/programs/useProgramDraft';
+import {
+  type ProgramDraft,
+  useProgramDraft,
+} from '../../hooks/programs/useProgramDraft';
 import { useProgram } from '../../hooks/programs/usePrograms';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import type { WorkoutsScreenProps } from '../../types/routes/workouts.type';
@@ -23,6 +26,30 @@ const NEW_PROGRAM: Program = {
   startDate: null,
   runCount: 0,
 };
+
+function ProgramFields({ draft }: { draft: ProgramDraft }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <>
+      <TextField
+        label={t('programs.editor.name')}
+        placeholder={t('programs.editor.namePlaceholder')}
+        maxLength={MAX_NAME_LENGTH}
+        {...draft.nameProps}
+      />
+      <Stepper
+        label={t('programs.editor.weeks')}
+        unitLabel={t('programs.editor.weekUnit', { count: draft.weekCount })}
+        {...draft.weeksProps}
+      />
+      <WeekEditor
+        weekCount={draft.weekCount}
+        days={draft.days}
+        onChange={draft.setDays}
+      />
+    </>
+  );
+}
 
 export function ProgramEditorScreen({
   navigation,
@@ -71,22 +98,7 @@ export function ProgramEditorScreen({
           message={t('programs.editor.followedNotice')}
         />
       )}
-      <TextField
-        label={t('programs.editor.name')}
-        placeholder={t('programs.editor.namePlaceholder')}
-        maxLength={MAX_NAME_LENGTH}
-        {...draft.nameProps}
-      />
-      <Stepper
-        label={t('programs.editor.weeks')}
-        unitLabel={t('programs.editor.weekUnit', { count: draft.weekCount })}
-        {...draft.weeksProps}
-      />
-      <WeekEditor
-        weekCount={draft.weekCount}
-        days={draft.days}
-        onChange={draft.setDays}
-      />
+      <ProgramFields draft={draft} />
     </Screen>
   );
 }

@@ -1,4 +1,4 @@
-import type { ProgramRecord } from '@sorrel/domain';
+import type { ProgramRecord, ProgramSession } from '@sorrel/domain';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../components/IconButton';
@@ -23,6 +23,30 @@ import {
 } from '../../hooks/programs/usePrograms';
 import type { WorkoutsScreenProps } from '../../types/routes/workouts.type';
 
+function SessionList({
+  sessions,
+  week,
+}: {
+  sessions: ProgramSession[];
+  week: number;
+}): ReactNode {
+  const { t } = useTranslation();
+  const weekSessions = sessions.filter(session => session.week === week);
+  return (
+    <ListCard>
+      {weekSessions.length === 0 && (
+        <ListRow
+          leading={<Tile picture="couch" />}
+          title={t('programs.restWeek')}
+        />
+      )}
+      {weekSessions.map(session => (
+        <SessionRow key={session.day} session={session} />
+      ))}
+    </ListCard>
+  );
+}
+
 function ProgramContent({
   program,
   onEdit,
@@ -39,7 +63,6 @@ function ProgramContent({
   );
   const isCurrentWeek =
     progress?.phase === 'running' && progress.currentWeek === week;
-  const weekSessions = sessions.filter(session => session.week === week);
 
   return (
     <Screen
@@ -77,17 +100,7 @@ function ProgramContent({
         weekCount={program.weeks}
         onSelectWeek={setSelectedWeek}
       />
-      <ListCard>
-        {weekSessions.length === 0 && (
-          <ListRow
-            leading={<Tile picture="couch" />}
-            title={t('programs.restWeek')}
-          />
-        )}
-        {weekSessions.map(session => (
-          <SessionRow key={session.day} session={session} />
-        ))}
-      </ListCard>
+      <SessionList sessions={sessions} week={week} />
       <RemoveProgramButton program={program} />
     </Screen>
   );

@@ -107,6 +107,35 @@ describe('sets', () => {
   });
 });
 
+describe('exercises', () => {
+  function listNames(app) {
+    return app.getWorkout().exercises.map(({ name }) => name);
+  }
+
+  it.each([
+    ['Move down', ['Push-up', 'Bench press']],
+    ['Remove', ['Push-up']],
+  ])('applies %s', async (action, expectedNames) => {
+    const app = await startWorkout();
+
+    await pressControl('Options for Bench press');
+    await pressControl(action);
+
+    expect(listNames(app)).toEqual(expectedNames);
+  });
+
+  it('replaces an exercise at its index', async () => {
+    const app = await startWorkout();
+    await pressControl('Options for Bench press');
+
+    await pressControl('Replace');
+    await fillField('Search exercises', 'pec deck');
+    await pressControl(/^Pec deck/);
+
+    expect(listNames(app)).toEqual(['Pec deck', 'Push-up']);
+  });
+});
+
 describe('after process death', () => {
   it('is still in progress with its sets and start time', async () => {
     const app = await startWorkout();

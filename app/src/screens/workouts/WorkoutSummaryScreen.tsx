@@ -3,6 +3,7 @@ import {
   countSets,
   filterSets,
   hasSetResult,
+  type Workout,
   type WorkoutExercise,
 } from '@sorrel/domain';
 import { compact } from 'es-toolkit';
@@ -31,6 +32,12 @@ import { useSaveWorkout } from '../../hooks/workouts/useSaveWorkout';
 import { useWorkoutForm } from '../../hooks/workouts/useWorkoutForm';
 import { useWorkoutFormat } from '../../hooks/workouts/useWorkoutFormat';
 import type { WorkoutFlowScreenProps } from '../../types/routes/workouts.type';
+
+type OpenSetsProps = {
+  workout: Workout;
+  isOn: boolean;
+  onChange: (isOn: boolean) => void;
+};
 
 function ResultCard({
   exercises,
@@ -75,6 +82,29 @@ function ResultCard({
   );
 }
 
+function OpenSetsToggle({ workout, isOn, onChange }: OpenSetsProps): ReactNode {
+  const { t } = useTranslation();
+  const openSetCount = countSets(
+    filterSets(workout.exercises, set => !set.isDone && hasSetResult(set)),
+  );
+  const includeLabel = t('workouts.summary.includeSets', {
+    count: openSetCount,
+  });
+  return (
+    openSetCount > 0 && (
+      <ListCard>
+        <ListRow
+          title={includeLabel}
+          subtitle={t('workouts.summary.includeSetsHint')}
+          trailing={
+            <Toggle label={includeLabel} isOn={isOn} onChange={onChange} />
+          }
+        />
+      </ListCard>
+    )
+  );
+}
+
 export function WorkoutSummaryScreen({
   navigation,
   route,
@@ -97,12 +127,6 @@ export function WorkoutSummaryScreen({
     { isKcalEstimated: workout.kcalBurned === 0 },
   );
   const leaveScreen = useLeaveGuard(form.isDirty);
-  const openSetCount = countSets(
-    filterSets(workout.exercises, set => !set.isDone && hasSetResult(set)),
-  );
-  const includeLabel = t('workouts.summary.includeSets', {
-    count: openSetCount,
-  });
 
   function handleSave(): void {
     const result = form.validateForm();
@@ -120,21 +144,11 @@ export function WorkoutSummaryScreen({
       }
     >
       <ResultCard exercises={exercises} />
-      {openSetCount > 0 && (
-        <ListCard>
-          <ListRow
-            title={includeLabel}
-            subtitle={t('workouts.summary.includeSetsHint')}
-            trailing={
-              <Toggle
-                label={includeLabel}
-                isOn={hasAllSets}
-                onChange={setHasAllSets}
-              />
-            }
-          />
-        </ListCard>
-      )}
+      <OpenSetsToggle
+        workout={workout}
+        isOn={hasAllSets}
+        onChange={setHasAllSets}
+      />
       <WorkoutTimingFields form={form} />
       <NewRecords workoutId={workoutId} exercises={exercises} />
       <WorkoutTitleField form={form} />

@@ -2,6 +2,7 @@ import { addDays } from '@sorrel/domain';
 import {
   buildWeightEntry,
   buildWorkout,
+  buildWorkoutExercise,
   TEST_DATE,
   TEST_INSTANT,
 } from '@sorrel/domain/test';
@@ -149,6 +150,22 @@ describe('history', () => {
     expect(records.getRecord('workout', 'w0')).toMatchObject(workout);
   });
 
+  it('repeats a run with a time typed in minutes', async () => {
+    const exercises = [buildWorkoutExercise('running', [{ seconds: 1800 }])];
+    const records = await openSection('History', [
+      { state: 'done', date: '2027-01-06', exercises },
+    ]);
+    await pressControl(/Upper body/);
+
+    await pressControl('Repeat now');
+    await fillField('Running, set 1, minutes', '32,5');
+
+    expect(records.listRecords('workout')).toMatchObject([
+      { state: 'done', exercises },
+      { state: 'in_progress', exercises: [{ sets: [{ seconds: 1950 }] }] },
+    ]);
+  });
+
   it('names the source app of an import', async () => {
     await openSection('History', [
       { state: 'done', origin: 'health_connect', sourceApp: 'Watch app' },
@@ -189,6 +206,19 @@ describe('programs', () => {
     expect(records.listRecords('program')[0].days).toMatchObject(
       [1, 2, 3, 4].map(week => ({ week, day: 2 })),
     );
+  });
+
+  it('unschedules the weeks removed from a followed program', async () => {
+    const records = await openSection('Programs');
+    await pressControl(/Home foundations/);
+    await pressControl('Follow this program');
+    await pressControl(/Next Monday/);
+
+    await pressControl('Edit');
+    await fillField('Weeks', '2');
+    await pressControl('Save program');
+
+    expect(records.listRecords('workout')).toHaveLength(6);
   });
 
   it('removes the planned sessions of a stopped program', async () => {

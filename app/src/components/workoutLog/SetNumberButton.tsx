@@ -1,10 +1,14 @@
 import { patchSets, type WorkoutSet } from '@sorrel/domain';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useExerciseEditor } from '../../context/ExerciseEditorContext';
 import { useToast } from '../../context/ToastContext';
 import { insertItem, removeItem } from '../../helpers/exerciseEditor.helper';
+import { AppText } from '../AppText';
 import { MenuSheet } from '../overlays/MenuSheet';
+import { Touchable } from '../Touchable';
+import { setTableStyles } from './SetControls';
 
 type Props = {
   title: string;
@@ -14,7 +18,7 @@ type Props = {
   onClose: () => void;
 };
 
-export function SetMenu({
+function SetMenu({
   title,
   set,
   exerciseIndex,
@@ -63,3 +67,37 @@ export function SetMenu({
     />
   );
 }
+
+/** Shows the set's number, or the warm-up initial for `null`, and opens the set's menu. */
+export function SetNumberButton({
+  setNumber,
+  ...menuProps
+}: Omit<Props, 'onClose'> & { setNumber: number | null }): ReactNode {
+  const { t } = useTranslation();
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  return (
+    <>
+      <Touchable
+        aria-label={t('workouts.options', { name: menuProps.title })}
+        hitSlop={7}
+        onPress={() => setIsMenuOpen(true)}
+        style={[setTableStyles.number, styles.button]}
+      >
+        <AppText
+          variant="label"
+          color={setNumber ? 'text' : 'warning'}
+          align="center"
+        >
+          {setNumber ?? t('workouts.sets.warmUpInitial')}
+        </AppText>
+      </Touchable>
+      {isMenuOpen && (
+        <SetMenu {...menuProps} onClose={() => setIsMenuOpen(false)} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { minHeight: 44, justifyContent: 'center' },
+});
