@@ -1,4 +1,4 @@
-import 'react-native-get-random-values';
+import './src/native/polyfills';
 import { createNativeDependencies } from './src/native/createNativeDependencies';
 import { registerApp } from './src/registerApp';
 
