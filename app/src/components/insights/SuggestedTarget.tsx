@@ -1,9 +1,8 @@
 import {
   type ExpenditureEstimate,
   getNextSuggestionDate,
-  PROFILE_ID,
-  type RecordWrite,
   suggestTargets,
+  type Targets,
   type TargetSuggestion,
 } from '@sorrel/domain';
 import type { ReactNode } from 'react';
@@ -11,15 +10,16 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useFormat } from '../../context/FormatContext';
 import { useProfile } from '../../context/ProfileContext';
+import { useSaveSettings } from '../../hooks/settings/useSaveSettings';
 import { useToday } from '../../hooks/useClock';
 import { useTargets } from '../../hooks/useDaySummaries';
-import { useWriteRecords } from '../../hooks/useWriteRecords';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { Disclaimer } from '../Disclaimer';
 import { Row } from '../layout/Stack';
 
 type Props = { estimate: ExpenditureEstimate; weightKg: number };
+type AnswerProps = { suggestion: TargetSuggestion; targets: Targets };
 
 function SuggestionText({ targets, goal, limit }: TargetSuggestion): ReactNode {
   const { t } = useTranslation();
@@ -39,13 +39,52 @@ function SuggestionText({ targets, goal, limit }: TargetSuggestion): ReactNode {
   );
 }
 
+function AnswerButtons({ suggestion, targets }: AnswerProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatQuantity, formatValue } = useFormat();
+  const saveSettings = useSaveSettings();
+  const profile = { suggestionAnsweredOn: useToday() };
+
+  const acceptSuggestion = (): boolean =>
+    saveSettings({
+      profile,
+      targets: suggestion.targets,
+      undoMessage: t('insights.suggestion.accepted', {
+        energy: formatQuantity('energy', suggestion.targets.kcal),
+      }),
+    });
+  const declineSuggestion = (): boolean =>
+    saveSettings({ profile, undoMessage: t('insights.suggestion.declined') });
+
+  return (
+    <Row gap={10}>
+      <Button
+        label={t('insights.suggestion.accept', {
+          energy: formatValue('energy', suggestion.targets.kcal),
+        })}
+        isCompact
+        style={styles.button}
+        onPress={acceptSuggestion}
+      />
+      <Button
+        label={t('insights.suggestion.decline', {
+          energy: formatValue('energy', targets.kcal),
+        })}
+        variant="outlined"
+        isCompact
+        style={styles.button}
+        onPress={declineSuggestion}
+      />
+    </Row>
+  );
+}
+
 export function SuggestedTarget({ estimate, weightKg }: Props): ReactNode {
   const { t } = useTranslation();
-  const { formatDate, formatQuantity, formatValue } = useFormat();
+  const { formatDate, formatQuantity } = useFormat();
   const profile = useProfile();
   const today = useToday();
   const targets = useTargets(today);
-  const writeRecords = useWriteRecords();
   const suggestion = suggestTargets({
     estimate,
     profile,
@@ -71,45 +110,10 @@ export function SuggestedTarget({ estimate, weightKg }: Props): ReactNode {
     );
   }
 
-  const answer: RecordWrite = {
-    type: 'profile',
-    id: PROFILE_ID,
-    data: { ...profile, suggestionAnsweredOn: today },
-  };
-  const acceptSuggestion = (): boolean =>
-    writeRecords(
-      [answer, { type: 'targets', id: today, data: suggestion.targets }],
-      {
-        undoMessage: t('insights.suggestion.accepted', {
-          energy: formatQuantity('energy', suggestion.targets.kcal),
-        }),
-      },
-    );
-  const declineSuggestion = (): boolean =>
-    writeRecords([answer], { undoMessage: t('insights.suggestion.declined') });
-
   return (
     <>
       <SuggestionText {...suggestion} />
-      <Row gap={10}>
-        <Button
-          label={t('insights.suggestion.accept', {
-            energy: formatValue('energy', suggestion.targets.kcal),
-          })}
-          isCompact
-          style={styles.button}
-          onPress={acceptSuggestion}
-        />
-        <Button
-          label={t('insights.suggestion.decline', {
-            energy: formatValue('energy', targets.kcal),
-          })}
-          variant="outlined"
-          isCompact
-          style={styles.button}
-          onPress={declineSuggestion}
-        />
-      </Row>
+      <AnswerButtons suggestion={suggestion} targets={targets} />
       <Disclaimer />
     </>
   );

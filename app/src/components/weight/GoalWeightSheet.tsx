@@ -1,8 +1,8 @@
-import { findGoalWeightIssue, PROFILE_ID } from '@sorrel/domain';
+import { findGoalWeightIssue } from '@sorrel/domain';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useProfile } from '../../context/ProfileContext';
-import { useWriteRecords } from '../../hooks/useWriteRecords';
+import { useSaveSettings } from '../../hooks/settings/useSaveSettings';
 import { useWeightField } from '../../hooks/weight/useWeightField';
 import { useWeightFormat } from '../../hooks/weight/useWeightFormat';
 import { AppText } from '../AppText';
@@ -18,31 +18,18 @@ export function GoalWeightSheet({ latestKg, onClose }: Props): ReactNode {
   const { t } = useTranslation();
   const { formatWeight } = useWeightFormat();
   const profile = useProfile();
-  const writeRecords = useWriteRecords();
-  const { kg, error, isDirty, stepperProps } = useWeightField(
-    profile.goalWeightKg ?? latestKg,
-    WEIGHT_STEP,
-  );
+  const saveSettings = useSaveSettings();
+  const field = useWeightField(profile.goalWeightKg ?? latestKg, WEIGHT_STEP);
   const [isSubmitted, setIsSubmitted] = useState(false);
+  const { kg } = field;
   const issue =
     kg === undefined ? null : findGoalWeightIssue(profile, kg, latestKg);
   const message = issue
     ? t(`weight.goal.issues.${issue}`, { weight: formatWeight(latestKg) })
-    : error;
+    : field.error;
 
   function saveGoal(goalWeightKg: number | null, undoMessage?: string): void {
-    if (
-      writeRecords(
-        [
-          {
-            type: 'profile',
-            id: PROFILE_ID,
-            data: { ...profile, goalWeightKg },
-          },
-        ],
-        { undoMessage },
-      )
-    ) {
+    if (saveSettings({ profile: { goalWeightKg }, undoMessage })) {
       onClose();
     }
   }
@@ -59,12 +46,12 @@ export function GoalWeightSheet({ latestKg, onClose }: Props): ReactNode {
   return (
     <Sheet
       title={t('weight.goal.title')}
-      isDirty={isDirty}
+      isDirty={field.isDirty}
       onClose={onClose}
       footer={<Button label={t('common.save')} onPress={submitForm} />}
     >
       <Stepper
-        {...stepperProps}
+        {...field.stepperProps}
         label={t('weight.goal.title')}
         error={isSubmitted ? message : undefined}
         onSubmitEditing={submitForm}

@@ -1,4 +1,5 @@
 import type { RecordType } from '@sorrel/domain';
+import { throttle } from 'es-toolkit';
 import { useEffect, useSyncExternalStore } from 'react';
 import { useAppRuntime } from '../../context/AppContext';
 import { useUser } from '../../context/SessionContext';
@@ -14,6 +15,10 @@ const RELEVANT_RECORD_TYPES: RecordType[] = [
   'weight_entry',
   'workout',
 ];
+
+// The workout log writes on every keystroke. A debounce would not do: Android
+// suspends its timer when the user leaves the app right after logging.
+const THROTTLE_INTERVAL_MS = 1000;
 
 /** Reschedules reminders whenever one of their inputs changes, and cancels them on sign-out. */
 export function useReminderScheduling(): void {
@@ -33,15 +38,19 @@ export function useReminderScheduling(): void {
       );
     }
     void rescheduleReminders(dependencies, storage, { isRestoring: true });
+    const throttledUpdate = throttle(updateReminders, THROTTLE_INTERVAL_MS);
     const subscriptions = [
       dependencies.subscribeToResume(updateReminders),
       sessionManager.subscribe(updateReminders),
       storage.records.changes.subscribe(({ types }) => {
         if (RELEVANT_RECORD_TYPES.some(type => types.has(type))) {
-          updateReminders();
+          throttledUpdate();
         }
       }),
     ];
-    return () => subscriptions.forEach(unsubscribe => unsubscribe());
+    return () => {
+      subscriptions.forEach(unsubscribe => unsubscribe());
+      throttledUpdate.cancel();
+    };
   }, [dependencies, deviceTimeZone, sessionManager, settings, storage]);
 }

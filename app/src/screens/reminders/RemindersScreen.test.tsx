@@ -92,7 +92,7 @@ describe('scheduling', () => {
         },
       ]),
     );
-    await advanceClock();
+    await advanceClock({ seconds: 1 });
 
     expect(getNextInstantMs(app)).toBe(Date.parse('2027-01-09T19:30+01:00'));
   });
