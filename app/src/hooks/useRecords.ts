@@ -25,6 +25,7 @@ export function useStorageQuery<Value>(
   return useExternalValue(
     subscribe,
     useCallback(() => readValue(storage), [readValue, storage]),
+    storage.records.getChangeCount,
   );
 }
 

@@ -49,11 +49,18 @@ function parseRow<Type extends RecordType>({
 /** One user's synced records. Reads and writes never wait for a network. */
 export class RecordStore {
   readonly changes = createEmitter<RecordsChange>();
+  private changeCount = 0;
 
   constructor(
     private readonly database: SqlDatabase,
     private readonly getNowMs: () => number,
-  ) {}
+  ) {
+    this.changes.subscribe(() => {
+      this.changeCount += 1;
+    });
+  }
+
+  readonly getChangeCount = (): number => this.changeCount;
 
   getRecord<Type extends RecordType>(
     type: Type,

@@ -1,6 +1,6 @@
 import type { LocalDate } from '@sorrel/domain';
 import { compact } from 'es-toolkit';
-import { type ReactNode, useState } from 'react';
+import { memo, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../context/FormatContext';
 import { useDiaryEntries } from '../../hooks/diary/useDiaryEntries';
@@ -17,7 +17,7 @@ import { WeekStrip } from './WeekStrip';
 
 type Props = { date: LocalDate; onSelectDate: (date: LocalDate) => void };
 
-export function DiaryHeader({ date, onSelectDate }: Props): ReactNode {
+function DiaryHeaderContent({ date, onSelectDate }: Props): ReactNode {
   const { t } = useTranslation();
   const { formatDate, formatRelativeDate } = useFormat();
   const today = useToday();
@@ -99,3 +99,5 @@ export function DiaryHeader({ date, onSelectDate }: Props): ReactNode {
     </>
   );
 }
+
+export const DiaryHeader = memo(DiaryHeaderContent);

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { sumNutrients } from '@sorrel/domain';
-import type { ReactNode } from 'react';
+import { isEqual } from 'es-toolkit';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useFormat } from '../../context/FormatContext';
@@ -20,7 +21,7 @@ type Props = LogTarget & {
   onEditEntry: (entry: StoredRecord<'diary_entry'>) => void;
 };
 
-export function MealCard({
+function MealCardContent({
   date,
   meal,
   entries,
@@ -67,6 +68,8 @@ export function MealCard({
     </ListCard>
   );
 }
+
+export const MealCard = memo(MealCardContent, isEqual);
 
 const styles = StyleSheet.create({
   header: {

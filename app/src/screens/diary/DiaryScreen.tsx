@@ -1,5 +1,5 @@
 import { type LocalDate, MEALS } from '@sorrel/domain';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useCallback, useState } from 'react';
 import { DayNutrientsSheet } from '../../components/diary/DayNutrientsSheet';
 import { DaySummaryCard } from '../../components/diary/DaySummaryCard';
 import { DiaryHeader } from '../../components/diary/DiaryHeader';
@@ -30,11 +30,13 @@ export function DiaryScreen({
     useState<StoredRecord<'diary_entry'> | null>(null);
   const [isShowingNutrients, setIsShowingNutrients] = useState(false);
 
-  function selectDate(selectedDate: LocalDate): void {
-    navigation.setParams({
-      date: selectedDate === today ? undefined : selectedDate,
-    });
-  }
+  const selectDate = useCallback(
+    (selectedDate: LocalDate) =>
+      navigation.setParams({
+        date: selectedDate === today ? undefined : selectedDate,
+      }),
+    [navigation, today],
+  );
 
   return (
     <Screen

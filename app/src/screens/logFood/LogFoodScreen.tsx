@@ -1,6 +1,7 @@
-import { createEntryContent, type Food } from '@sorrel/domain';
+import { type Food, getEntryFoodId } from '@sorrel/domain';
 import {
   type ReactNode,
+  useCallback,
   useDeferredValue,
   useEffect,
   useRef,
@@ -8,18 +9,16 @@ import {
 } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput } from 'react-native';
-import { AddFoodButton } from '../../components/food/AddFoodButton';
-import { FoodRow } from '../../components/food/FoodRow';
 import { FoodSearchField } from '../../components/food/FoodSearchField';
 import { Screen } from '../../components/layout/Screen';
 import { AddedSummary } from '../../components/logFood/AddedSummary';
 import { LogFoodHeader } from '../../components/logFood/LogFoodHeader';
+import { LogFoodRow } from '../../components/logFood/LogFoodRow';
 import { QuickAddSheet } from '../../components/logFood/QuickAddSheet';
 import { SavedFoodLists } from '../../components/logFood/SavedFoodLists';
 import { SearchResults } from '../../components/logFood/SearchResults';
 import { PortionSheet } from '../../components/portion/PortionSheet';
 import { useAddedEntries } from '../../hooks/diary/useAddedEntries';
-import { useAddEntries } from '../../hooks/diary/useAddEntries';
 import { useLocalFoods } from '../../hooks/foods/useLocalFoods';
 import type { MainScreenProps } from '../../types/routes/main.type';
 
@@ -31,7 +30,6 @@ export function LogFoodScreen({
   const { date, meal, initialAction, selectedFood, origin } = route.params;
   const target = { date, meal };
   const localFoods = useLocalFoods();
-  const addEntries = useAddEntries();
   const addedEntries = useAddedEntries(date);
   const mealEntries = addedEntries.filter(entry => entry.meal === meal);
   const searchFieldRef = useRef<TextInput>(null);
@@ -45,23 +43,21 @@ export function LogFoodScreen({
     }
   }, [initialAction, navigation]);
 
+  const selectFood = useCallback(
+    (food: Food) => navigation.setParams({ selectedFood: food }),
+    [navigation],
+  );
+
   function renderFood(food: Food): ReactNode {
-    const measuredFood = localFoods.measureFood(food, addedEntries);
     return (
-      <FoodRow
-        food={food}
-        amount={measuredFood.amount}
+      <LogFoodRow
+        measuredFood={localFoods.measureFood(food, addedEntries)}
+        target={target}
+        addedEntries={mealEntries.filter(
+          entry => getEntryFoodId(entry) === food.id,
+        )}
         hasEnergyDensity={query !== ''}
-        onPress={() => navigation.setParams({ selectedFood: food })}
-        trailing={
-          <AddFoodButton
-            food={food}
-            entries={mealEntries}
-            onAdd={() =>
-              addEntries([{ ...createEntryContent(measuredFood), ...target }])
-            }
-          />
-        }
+        onSelect={selectFood}
       />
     );
   }
