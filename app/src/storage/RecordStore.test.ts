@@ -104,6 +104,18 @@ describe('failed writes', () => {
     );
   });
 
+  it('notifies only after an enclosing transaction has committed', () => {
+    const events = [];
+    records.changes.subscribe(() => events.push('notification'));
+
+    runInTransaction(database, () => {
+      records.writeRecords([buildWaterWrite()]);
+      events.push('last statement');
+    });
+
+    expect(events).toEqual(['last statement', 'notification']);
+  });
+
   it('rolls back with an enclosing transaction', () => {
     expect(() =>
       runInTransaction(database, () => {

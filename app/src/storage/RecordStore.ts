@@ -8,7 +8,7 @@ import {
 } from '@sorrel/domain';
 import { createEmitter } from '../helpers/emitter.helper';
 import type { SqlDatabase, SqlValue } from '../types/device.type';
-import { runInTransaction } from './runInTransaction';
+import { runAfterCommit, runInTransaction } from './runInTransaction';
 
 export type SyncState = 'local' | 'synced' | 'conflict';
 export type StoredRecord<Type extends RecordType> = RecordData<Type> & {
@@ -149,9 +149,12 @@ export class RecordStore {
         this.replaceRow(validation.change, 'local');
       }
     });
-    this.changes.emit({
-      types: new Set(writes.map(write => write.type)),
-      isLocal: true,
-    });
+    // Screens must not show writes that an enclosing transaction rolls back.
+    runAfterCommit(this.database, () =>
+      this.changes.emit({
+        types: new Set(writes.map(write => write.type)),
+        isLocal: true,
+      }),
+    );
   }
 }

@@ -1,6 +1,7 @@
 import type { SqlDatabase } from '../types/device.type';
 
-const databasesInTransaction = new WeakSet<SqlDatabase>();
+/** Has an entry for each database with an open transaction. */
+const commitCallbacksByDatabase = new WeakMap<SqlDatabase, (() => void)[]>();
 
 function rollBackTransaction(database: SqlDatabase): void {
   try {
@@ -16,19 +17,35 @@ export function runInTransaction<Result>(
   database: SqlDatabase,
   operation: () => Result,
 ): Result {
-  if (databasesInTransaction.has(database)) {
+  if (commitCallbacksByDatabase.has(database)) {
     return operation();
   }
-  databasesInTransaction.add(database);
+  const commitCallbacks: (() => void)[] = [];
+  commitCallbacksByDatabase.set(database, commitCallbacks);
+  let result: Result;
   try {
     database.execute('BEGIN IMMEDIATE');
-    const result = operation();
+    result = operation();
     database.execute('COMMIT');
-    return result;
   } catch (error) {
     rollBackTransaction(database);
     throw error;
   } finally {
-    databasesInTransaction.delete(database);
+    commitCallbacksByDatabase.delete(database);
+  }
+  commitCallbacks.forEach(callback => callback());
+  return result;
+}
+
+/** Runs `callback` once the open transaction has committed, or at once when none is open. */
+export function runAfterCommit(
+  database: SqlDatabase,
+  callback: () => void,
+): void {
+  const commitCallbacks = commitCallbacksByDatabase.get(database);
+  if (commitCallbacks) {
+    commitCallbacks.push(callback);
+  } else {
+    callback();
   }
 }

@@ -68,6 +68,21 @@ describe('with the inference server down', () => {
     expect([state, await getRemainingScanCount(user)]).toEqual(['failed', 3]);
   });
 
+  it("returns the coach's standard session", async () => {
+    const user = await server.createUser();
+
+    const response = await user.api
+      .post('/coach')
+      .send({
+        goal: 'strength',
+        equipment: [],
+        minutes: 40,
+        level: 'beginner',
+      });
+
+    expect(response.body.isStandard).toBe(true);
+  });
+
   it('stays healthy', async () => {
     await runScan(await server.createUser());
 
