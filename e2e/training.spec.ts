@@ -4,6 +4,7 @@ import {
   createAccount,
   expect,
   fillField,
+  getToday,
   openHome,
   pressControl,
   pullRecords,

@@ -50,3 +50,13 @@ it('returns to Home with the edited kcal added', async () => {
 
   expect(screen.getByLabelText('2,436 kcal left')).toBeOnTheScreen();
 });
+
+it('links the finished workout on Home to the history', async () => {
+  await startWorkout();
+  await pressControl('Finish');
+  await pressControl('Save workout');
+
+  await pressControl(/Today’s workout/);
+
+  expect(screen.getByRole('tab', { name: 'History' })).toBeSelected();
+});
