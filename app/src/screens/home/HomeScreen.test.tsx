@@ -74,6 +74,16 @@ describe('water', () => {
     expect(screen.getByText('750 / 2,000 ml')).toBeOnTheScreen();
   });
 
+  it('does not re-render the energy card', async () => {
+    await renderApp();
+    const { props } = screen.getByLabelText('2,136 kcal left');
+
+    await pressControl('Add 250 ml');
+    await advanceClock({ seconds: 1 });
+
+    expect(screen.getByLabelText('2,136 kcal left').props).toBe(props);
+  });
+
   it('rejects an amount above 2000 ml', async () => {
     await renderApp();
     await pressControl(/^Water/);
