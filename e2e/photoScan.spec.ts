@@ -86,7 +86,7 @@ test('a purchase lifts the scan limit', async ({ page }) => {
   await pressControl(page, 'Continue');
   await takePhoto(page);
 
-  await expect(page.getByText('Check your meal')).toBeVisible();
+  await expect(page.getByText('Check meal')).toBeVisible();
 });
 
 test('Search instead opens search and releases the scan', async ({ page }) => {
@@ -117,7 +117,7 @@ test('a photo from the gallery is scanned', async ({ page }) => {
   await pressControl(page, 'Choose from gallery');
   await (await fileChooser).setFiles('app/dev/preview/sampleMeal.jpg');
 
-  await expect(page.getByText('Check your meal')).toBeVisible();
+  await expect(page.getByText('Check meal')).toBeVisible();
 });
 
 test('an unconfirmed result survives process death', async ({ page }) => {

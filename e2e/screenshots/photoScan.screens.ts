@@ -28,7 +28,7 @@ test('photo scan result', async ({ page }) => {
   await captureScreen(page, 'scan-start');
 
   await takePhoto(page);
-  await expect(page.getByText('Check your meal')).toBeVisible();
+  await expect(page.getByText('Check meal')).toBeVisible();
   await captureScreen(page, 'scan-result');
 
   await pressControl(page, /^Chicken breast/);
@@ -36,6 +36,7 @@ test('photo scan result', async ({ page }) => {
 
   await fillField(page, 'Name', LONG_NAME);
   await fillField(page, 'Fat', '400');
+  await pressControl(page, 'Done');
   await captureScreen(page, 'scan-item-invalid');
 
   await fillField(page, 'Amount', '4999.5');

@@ -11,7 +11,7 @@ import { Column, Row } from '../layout/Stack';
 
 type FeatureRowProps = { feature: string; freeLimit?: string };
 
-const FEATURE_COLUMN_FLEX = 2;
+const FEATURE_COLUMN_FLEX = 2.2;
 
 function FeatureRow({ feature, freeLimit }: FeatureRowProps): ReactNode {
   const { t } = useTranslation();

@@ -30,7 +30,8 @@ type Props = {
   onEdit: () => void;
 };
 
-const AMOUNT_FIELD_WIDTH = 92;
+const AMOUNT_FIELD_BASE_WIDTH = 56;
+const DIGIT_WIDTH = 10;
 
 export function DraftItemCard({
   item,
@@ -44,6 +45,7 @@ export function DraftItemCard({
   const { fontScale } = useWindowDimensions();
   const { name, confidence } = item;
   const nutrients = calculateDraftNutrients(item);
+  const digitCount = Math.max(3, inputProps.value.length);
   const isLow = confidence !== null && getConfidenceLevel(confidence) === 'low';
 
   return (
@@ -84,10 +86,14 @@ export function DraftItemCard({
         <TextField
           {...NUMBER_INPUT_PROPS}
           {...inputProps}
+          maxLength={7}
           unitLabel={t(`common.units.${item.unit}`)}
           label={t('photoScan.review.amountOf', { name })}
           isLabelHidden
-          containerStyle={{ width: AMOUNT_FIELD_WIDTH * fontScale }}
+          containerStyle={{
+            width:
+              (AMOUNT_FIELD_BASE_WIDTH + digitCount * DIGIT_WIDTH) * fontScale,
+          }}
           style={styles.amount}
         />
       </Row>

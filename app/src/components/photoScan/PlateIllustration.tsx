@@ -24,7 +24,7 @@ export function PlateIllustration({ size }: { size: number }): ReactNode {
           strokeLinecap="round"
         />
       </Svg>
-      <Picture name="panOfFood" size={size * 0.72} />
+      <Picture name="salad" size={size * 0.72} />
     </View>
   );
 }

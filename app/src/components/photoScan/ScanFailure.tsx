@@ -46,13 +46,15 @@ export function ScanFailure({
       footer={
         <>
           <Row align="stretch">
-            <Button
-              label={t('common.tryAgain')}
-              icon="refresh"
-              variant="tonal"
-              style={styles.button}
-              onPress={onRetry}
-            />
+            {problem !== 'noFood' && (
+              <Button
+                label={t('common.tryAgain')}
+                icon="refresh"
+                variant="tonal"
+                style={styles.button}
+                onPress={onRetry}
+              />
+            )}
             <Button
               label={t('photoScan.newPhoto')}
               icon="camera-outline"

@@ -29,7 +29,7 @@ function ScanIntro(): ReactNode {
   return (
     <>
       <DarkCard style={styles.intro}>
-        <PlateIllustration size={height * 0.2} />
+        <PlateIllustration size={height * 0.21} />
         <AppText variant="heading" align="center">
           {t('photoScan.start.title')}
         </AppText>

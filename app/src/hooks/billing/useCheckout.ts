@@ -2,7 +2,7 @@ import { useRef, useState } from 'react';
 import { useDependencies } from '../../context/AppContext';
 import { getErrorCode } from '../../services/apiClient';
 import type { OfferPlan } from '../../types/billing.type';
-import { usePurchaseVerification } from './useSubscription';
+import { usePurchaseVerification, useSubscription } from './useSubscription';
 
 type CheckoutAction = 'purchase' | 'restore';
 
@@ -43,6 +43,7 @@ function getFailureOutcome(
 export function useCheckout(): Checkout {
   const { billing } = useDependencies();
   const verifyPurchases = usePurchaseVerification();
+  const isPremium = useSubscription().data?.premium;
   const isRunningRef = useRef(false);
   const [runningAction, setRunningAction] = useState<CheckoutAction | null>(
     null,
@@ -66,9 +67,12 @@ export function useCheckout(): Checkout {
     isRunningRef.current = false;
   }
 
+  // Purchase sync can change the subscription after an action has ended.
+  const isOutdated = outcome === (isPremium ? 'unverified' : 'restored');
+
   return {
     runningAction,
-    outcome,
+    outcome: isOutdated ? null : outcome,
     purchasePlan: (plan, obfuscatedAccountId) =>
       runAction('purchase', async () => {
         const purchaseTokens = await billing.purchase(

@@ -9,6 +9,7 @@ import { ListRow } from '../../components/layout/ListRow';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { CheckoutNotice } from '../../components/paywall/CheckoutNotice';
+import { FeatureTable } from '../../components/paywall/FeatureTable';
 import { QuotaList } from '../../components/paywall/QuotaList';
 import { SubscriptionCard } from '../../components/paywall/SubscriptionCard';
 import { Tile } from '../../components/Picture';
@@ -32,6 +33,7 @@ function SubscriptionDetails({
     <>
       <SubscriptionCard subscription={subscription} />
       <QuotaList />
+      {!subscription.purchase && <FeatureTable />}
       {subscription.purchase && (
         <ListCard>
           <ListRow

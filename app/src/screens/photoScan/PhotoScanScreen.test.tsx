@@ -63,7 +63,7 @@ describe('a running scan', () => {
     act(() => connectivity.setOnline(true));
     await advanceClock({ seconds: 1 });
 
-    expect(screen.getByText('Check your meal')).toBeOnTheScreen();
+    expect(screen.getByText('Check meal')).toBeOnTheScreen();
   });
 
   it('shows a result that arrived while the app was suspended', async () => {
@@ -71,7 +71,7 @@ describe('a running scan', () => {
     act(() => clock.advanceBy(60_000));
     await advanceClock({ seconds: 1 });
 
-    expect(screen.getByText('Check your meal')).toBeOnTheScreen();
+    expect(screen.getByText('Check meal')).toBeOnTheScreen();
   });
 });
 

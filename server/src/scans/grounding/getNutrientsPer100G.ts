@@ -1,5 +1,4 @@
 import {
-  type Food,
   GRAMS_PER_100_RANGE,
   KCAL_PER_100_RANGE,
   type NutrientsPer100,
@@ -7,6 +6,7 @@ import {
   roundTo,
 } from '@sorrel/domain';
 import { mapValues } from 'es-toolkit';
+import type { CatalogFood } from '../../foods/catalogFood.ts';
 import { COMMON_FOODS } from '../../foods/common/commonFoods.ts';
 
 const DENSITIES_BY_FOOD_ID = new Map(
@@ -14,7 +14,7 @@ const DENSITIES_BY_FOOD_ID = new Map(
 );
 
 /** A scan's amounts are in grams, and the catalog states its common liquids per 100 ml. */
-export function getNutrientsPer100G(food: Food): NutrientsPer100 {
+export function getNutrientsPer100G(food: CatalogFood): NutrientsPer100 {
   const per100 = nutrientsPer100Schema.parse(food);
   if (food.unit === 'g') {
     return per100;

@@ -1,29 +1,36 @@
 import { Injectable } from '@nestjs/common';
 import {
   calculateNutrients,
-  type Food,
   type NutrientsPer100,
   nutrientsPer100Schema,
   roundTo,
   type ScanCandidate,
   type ScanItem,
 } from '@sorrel/domain';
-import { compact, pick, uniqBy } from 'es-toolkit';
-import { FoodsService } from '../../foods/foods.service.ts';
+import { compact, memoize, pick, uniqBy } from 'es-toolkit';
+import { DEFAULT_LANGUAGE, localizeFood } from '../../foods/catalogFood.ts';
 import type { RecognizedItem } from '../mealRecognizer.ts';
 import { getNutrientsPer100G } from './getNutrientsPer100G.ts';
-import { listSearchQueries } from './listSearchQueries.ts';
-import { selectCandidate } from './selectCandidate.ts';
+import { GroundingRepository } from './grounding.repository.ts';
+import { calculateNameSimilarity } from './nameSimilarity.ts';
+import { parseName } from './parseName.ts';
+import {
+  findTypicalValues,
+  MIN_SIMILARITY,
+  type NameMatch,
+  selectMatch,
+} from './selectMatch.ts';
 
-/** A food found by part of the name needs closer agreement with the model's estimate. */
-const MAX_ENERGY_RATIOS = { completeName: 1.5, partialName: 1.2 };
 /** Makes a high confidence medium or low, and a medium one low. */
 const UNMATCHED_CONFIDENCE_FACTOR = 0.6;
+
+/** The cache is bounded by the number of generic foods. */
+const parseCatalogName = memoize(parseName);
 
 /** Replaces a model's nutrient estimates with official values. */
 @Injectable()
 export class GroundingService {
-  constructor(private readonly foodsService: FoodsService) {}
+  constructor(private readonly groundingRepository: GroundingRepository) {}
 
   groundItems(recognizedItems: RecognizedItem[]): Promise<ScanItem[]> {
     return Promise.all(recognizedItems.map(item => this.groundItem(item)));
@@ -34,21 +41,37 @@ export class GroundingService {
     name: string,
     estimate?: NutrientsPer100,
   ): Promise<ScanCandidate | undefined> {
-    for (const query of listSearchQueries(name)) {
-      const foods = await this.foodsService.searchGenericFoods(query);
-      const candidates = foods.map(food => buildCandidate(name, food));
-      const candidate = estimate
-        ? selectCandidate(
-            candidates,
-            estimate,
-            MAX_ENERGY_RATIOS[query === name ? 'completeName' : 'partialName'],
-          )
-        : candidates[0];
-      if (candidate) {
-        return candidate;
-      }
+    const matches = await this.listMatches(name);
+    const expectedValues = estimate ?? findTypicalValues(matches);
+    const match = expectedValues && selectMatch(matches, expectedValues);
+    if (!match) {
+      return undefined;
     }
-    return undefined;
+    const food = localizeFood(match.food, DEFAULT_LANGUAGE);
+    return {
+      name,
+      per100: match.per100,
+      food: pick(food, ['id', 'name', 'source', 'picture']),
+    };
+  }
+
+  private async listMatches(name: string): Promise<NameMatch[]> {
+    const query = parseName(name);
+    const foods = await this.groundingRepository.listOverlappingFoods(
+      query.filter(({ role }) => role === 'head').map(({ word }) => word),
+      query.filter(({ role }) => role !== 'ordinary').map(({ word }) => word),
+    );
+    return foods
+      .map(food => ({
+        food,
+        per100: getNutrientsPer100G(food),
+        similarity: Math.max(
+          ...[food.name, ...food.synonyms].map(foodName =>
+            calculateNameSimilarity(query, parseCatalogName(foodName)),
+          ),
+        ),
+      }))
+      .filter(({ similarity }) => similarity >= MIN_SIMILARITY);
   }
 
   private async groundItem(item: RecognizedItem): Promise<ScanItem> {
@@ -78,12 +101,4 @@ export class GroundingService {
       alternatives: compact(alternatives),
     };
   }
-}
-
-function buildCandidate(name: string, food: Food): ScanCandidate {
-  return {
-    name,
-    per100: getNutrientsPer100G(food),
-    food: pick(food, ['id', 'name', 'source', 'picture']),
-  };
 }

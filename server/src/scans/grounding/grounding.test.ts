@@ -26,13 +26,20 @@ describe('an item with a close match', () => {
   });
 
   it.each([
-    [140, 'white-rice'],
-    [350, 'dry-rice'],
-  ])('with an estimate of %i kcal is %s', async (kcalPer100, expectedSlug) => {
-    const item = await groundItem({ name: 'White rice', kcalPer100 });
+    [140, 30, 'white-rice'],
+    [350, 78, 'dry-rice'],
+  ])(
+    'with an estimate of %i kcal and %i g of carbs is %s',
+    async (kcalPer100, carbsPer100, expectedSlug) => {
+      const item = await groundItem({
+        name: 'White rice',
+        kcalPer100,
+        carbsPer100,
+      });
 
-    expect(item.food.id).toBe(getSeededFood(expectedSlug).id);
-  });
+      expect(item.food.id).toBe(getSeededFood(expectedSlug).id);
+    },
+  );
 
   it.each([
     ['Sliced ripe avocado', 'avocado'],
@@ -52,6 +59,7 @@ describe('an item with a close match', () => {
       name: 'Semi-skimmed milk',
       grams: 103,
       kcalPer100: 45,
+      carbsPer100: 5,
     });
 
     expect(item.kcal).toBe(getSeededFood('semi-skimmed-milk').kcalPer100);
