@@ -14,30 +14,6 @@ import {
   test,
 } from './support/test.ts';
 
-test('10. Group sharing', async ({ page }) => {
-  const { owner: userA, group } = await createGroup();
-  const userB = await addMember(group, 'Mika', {
-    weight: true,
-    workouts: true,
-    streak: true,
-  });
-  await openGroup(page, userA);
-  await expect(page.getByText('Weight trend −0.4 kg')).toBeVisible();
-
-  await openGroup(page, userB);
-  await pressControl(page, 'Members', 'tab');
-  await Promise.all([
-    page.waitForResponse('**/membership'),
-    pressControl(page, 'Share weight trend', 'switch'),
-  ]);
-  await openGroup(page, userA);
-
-  await expect(page.getByRole('article')).toHaveText([
-    /Mika.*Finished Lower body/,
-  ]);
-  await expect(page.getByRole('article')).not.toContainText(/weight|kg/i);
-});
-
 test('a user joins with a lower-case code and posts encouragement', async ({
   page,
 }) => {

@@ -1,9 +1,8 @@
-import { getInstantMs } from '@sorrel/domain';
-import { TIME_ZONE } from './support/environment.ts';
 import {
   addSamples,
-  DAY_MS,
+  ALL_SAMPLES,
   enableToggles,
+  importSampleRecords,
   openHealthConnect,
   pressMasterSwitch,
   returnToHome,
@@ -11,8 +10,6 @@ import {
 import {
   createAccount,
   expect,
-  fillField,
-  getToday,
   openHome,
   pressControl,
   pullRecords,
@@ -21,51 +18,6 @@ import {
 import { openWorkoutsSection } from './support/training.ts';
 
 const READ_TOGGLES = ['Read weight', 'Read workouts', 'Read nutrition'];
-const ALL_SAMPLES = ['weight', 'run', 'food'];
-
-async function importSampleRecords(page, account, toggleNames) {
-  await page.clock.install({
-    time: getInstantMs(getToday(), '12:00', TIME_ZONE),
-  });
-  await openHome(page, account);
-  await addSamples(page, ALL_SAMPLES);
-  await openHealthConnect(page);
-  await pressMasterSwitch(page);
-  await enableToggles(page, toggleNames);
-}
-
-function countDataCalls(page) {
-  return page.evaluate(() => window.standIns.healthConnect.dataCalls.length);
-}
-
-test('11. Health Connect off', async ({ page }) => {
-  await importSampleRecords(page, await createAccount(), [
-    'Read weight',
-    'Write nutrition',
-  ]);
-  await expect(page.getByText('1 imported')).toBeVisible();
-
-  await pressMasterSwitch(page);
-
-  const callCount = await countDataCalls(page);
-  await addSamples(page, ['weight'], Date.now() - 2 * DAY_MS);
-  await returnToHome(page);
-  await pressControl(page, 'Log food');
-  await pressControl(page, 'Quick add');
-  await fillField(page, /^Energy/, '250');
-  await pressControl(page, /^Add to /);
-  await pressControl(page, 'Done');
-  await page.evaluate(() =>
-    document.dispatchEvent(new Event('visibilitychange')),
-  );
-  await page.clock.fastForward('01:00');
-  await pressControl(page, /Weight trend/);
-
-  await expect(
-    page.getByRole('img', { name: 'Imported from Smart Scale' }),
-  ).toHaveCount(1);
-  expect(await countDataCalls(page)).toBe(callCount);
-});
 
 test('an imported workout raises the day’s target', async ({ page }) => {
   await importSampleRecords(page, await createAccount(), ['Read workouts']);

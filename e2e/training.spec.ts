@@ -31,20 +31,6 @@ async function countWorkouts(account, state) {
   ).length;
 }
 
-test('5. Activity adjustment', async ({ page }) => {
-  await openHome(page, await createTraineeAccount());
-  await expect(page.getByLabel('2,136 kcal left')).toBeVisible();
-
-  await pressControl(page, 'Start');
-  await completeSet(page, 'Bench press', 1);
-  await pressControl(page, 'Finish');
-  await fillField(page, 'Energy burned', '300');
-  await pressControl(page, 'Save workout');
-
-  await expect(page.getByLabel('Activity +300')).toBeVisible();
-  await expect(page.getByLabel('2,436 kcal left')).toBeVisible();
-});
-
 test('keeps a workout in progress across a reload while offline', async ({
   page,
 }) => {

@@ -1,5 +1,8 @@
-import { expect, pressControl } from './test.ts';
+import { getInstantMs } from '@sorrel/domain';
+import { TIME_ZONE } from './environment.ts';
+import { expect, getToday, openHome, pressControl } from './test.ts';
 
+export const ALL_SAMPLES = ['weight', 'run', 'food'];
 export const DAY_MS = 86_400_000;
 
 /** Call it on Home. */
@@ -40,4 +43,19 @@ export async function enableToggles(page, names) {
     await pressControl(page, name, 'switch');
     await expect(page.getByRole('switch', { name })).toBeChecked();
   }
+}
+
+export async function importSampleRecords(page, account, toggleNames) {
+  await page.clock.install({
+    time: getInstantMs(getToday(), '12:00', TIME_ZONE),
+  });
+  await openHome(page, account);
+  await addSamples(page, ALL_SAMPLES);
+  await openHealthConnect(page);
+  await pressMasterSwitch(page);
+  await enableToggles(page, toggleNames);
+}
+
+export function countDataCalls(page) {
+  return page.evaluate(() => window.standIns.healthConnect.dataCalls.length);
 }

@@ -1,5 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { callServer, expect, fillField, pressControl } from './test.ts';
+import {
+  callServer,
+  expect,
+  fillField,
+  openHome,
+  pressControl,
+} from './test.ts';
 
 export const SLOW_MESSAGE = 'Still recognising… keep waiting or search instead';
 
@@ -35,4 +41,16 @@ export function configureStandIn(page, name, settings) {
       void Object.assign(window.standIns[standInName], values),
     [name, settings],
   );
+}
+
+export async function startSlowScan(page, account, delayMs) {
+  await page.clock.install();
+  await openHome(page, account);
+  await openPhotoScan(page);
+  await expect(page.getByText('3 of 3 left today')).toBeVisible();
+  await page.clock.pauseAt(Date.now() + 60_000);
+  const upload = page.waitForResponse('**/scans');
+  await takePhoto(page, { delayMs });
+  await upload;
+  await expect(page.getByText('Recognising your meal…')).toBeVisible();
 }
