@@ -25,7 +25,7 @@ function useClockValue<Value>(
   );
 }
 
-function getLogTarget(nowMs: number, timeZone: string): LogTarget {
+export function getLogTarget(nowMs: number, timeZone: string): LogTarget {
   return {
     date: getLocalDate(nowMs, timeZone),
     meal: getMealForTime(getLocalTime(nowMs, timeZone)),

@@ -11,15 +11,16 @@ import {
 } from '@sorrel/domain';
 import { groupBy } from 'es-toolkit';
 import { useCallback } from 'react';
-import type { RecordStore, StoredRecord } from '../storage/RecordStore';
-import { useRecords, useStorageQuery } from './useRecords';
+import type { UserStorage } from '../storage/openStorage';
+import { listTargetsHistory } from '../storage/targetsHistory';
+import { useStorageQuery } from './useRecords';
 
 export type DatedSummary = DaySummary & { date: LocalDate };
 
 const SUMMARY_RECORD_TYPES = ['targets', 'diary_entry', 'workout'] as const;
 
 function getTargets(
-  history: StoredRecord<'targets'>[],
+  history: (Targets & { id: LocalDate })[],
   date: LocalDate,
 ): Targets {
   const targets = findTargetsForDate(history, date);
@@ -31,10 +32,10 @@ function getTargets(
 
 /** Reads the range once and returns a function that summarizes any date in it. */
 function createSummarizer(
-  records: RecordStore,
+  { database, records }: UserStorage,
   range: DateRange,
 ): (date: LocalDate) => DatedSummary {
-  const history = records.listRecords('targets');
+  const history = listTargetsHistory(database, range);
   const entriesByDate = groupBy(
     records.listRecords('diary_entry', { range }),
     entry => entry.date,
@@ -56,15 +57,24 @@ function createSummarizer(
 }
 
 export function useTargets(date: LocalDate): Targets {
-  return getTargets(useRecords('targets'), date);
+  return useStorageQuery(
+    ['targets'],
+    useCallback(
+      ({ database }) =>
+        getTargets(
+          listTargetsHistory(database, { start: date, end: date }),
+          date,
+        ),
+      [date],
+    ),
+  );
 }
 
 export function useDaySummary(date: LocalDate): DatedSummary {
   return useStorageQuery(
     SUMMARY_RECORD_TYPES,
     useCallback(
-      ({ records }) =>
-        createSummarizer(records, { start: date, end: date })(date),
+      storage => createSummarizer(storage, { start: date, end: date })(date),
       [date],
     ),
   );
@@ -74,9 +84,9 @@ export function useDaySummaries({ start, end }: DateRange): DatedSummary[] {
   return useStorageQuery(
     SUMMARY_RECORD_TYPES,
     useCallback(
-      ({ records }) =>
+      storage =>
         listDates({ start, end }).map(
-          createSummarizer(records, { start, end }),
+          createSummarizer(storage, { start, end }),
         ),
       [start, end],
     ),

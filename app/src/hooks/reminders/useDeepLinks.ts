@@ -3,7 +3,6 @@ import {
   type NavigatorScreenParams,
   useNavigation,
 } from '@react-navigation/native';
-import { getLocalDate, getLocalTime, getMealForTime } from '@sorrel/domain';
 import { useEffect, useEffectEvent } from 'react';
 import { type AppRuntime, useAppRuntime } from '../../context/AppContext';
 import { useProfile } from '../../context/ProfileContext';
@@ -13,6 +12,7 @@ import type {
   MainStackParams,
   TabParams,
 } from '../../types/routes/main.type';
+import { getLogTarget } from '../useClock';
 
 // Android keeps reporting the launch URL, which must not open again after the next sign-in.
 const runtimesWithReadLaunchUrl = new WeakSet<AppRuntime>();
@@ -77,10 +77,7 @@ export function useDeepLinks(): void {
     if (link) {
       // Read the clock now: a link arrives before the resume that updates `useCurrentLogTarget`.
       const nowMs = runtime.dependencies.clock.getNowMs();
-      navigateToLink(navigation, link, {
-        date: getLocalDate(nowMs, timeZone),
-        meal: getMealForTime(getLocalTime(nowMs, timeZone)),
-      });
+      navigateToLink(navigation, link, getLogTarget(nowMs, timeZone));
     }
   });
 

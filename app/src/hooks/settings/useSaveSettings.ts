@@ -5,8 +5,8 @@ import {
   type Targets,
 } from '@sorrel/domain';
 import { useProfile } from '../../context/ProfileContext';
+import { useUser } from '../../context/SessionContext';
 import { useToday } from '../useClock';
-import { useRecords } from '../useRecords';
 import { useWriteRecords } from '../useWriteRecords';
 
 type SettingsChanges = {
@@ -19,7 +19,7 @@ type SettingsChanges = {
 /** Returns a function that stores the changes in one transaction and reports whether it succeeded. */
 export function useSaveSettings(): (changes: SettingsChanges) => boolean {
   const storedProfile = useProfile();
-  const targetsHistory = useRecords('targets');
+  const { records } = useUser().storage;
   const today = useToday();
   const writeRecords = useWriteRecords();
 
@@ -34,6 +34,7 @@ export function useSaveSettings(): (changes: SettingsChanges) => boolean {
     }
     if (targets) {
       writes.push({ type: 'targets', id: today, data: targets });
+      const targetsHistory = records.listRecords('targets');
       // After a move to an earlier time zone, a record dated tomorrow would replace these targets.
       for (const { id } of targetsHistory.filter(record => record.id > today)) {
         writes.push({ type: 'targets', id, data: null });

@@ -1,5 +1,10 @@
 import { addDays } from '@sorrel/domain';
-import { buildDiaryEntry, buildWorkout, TEST_DATE } from '@sorrel/domain/test';
+import {
+  buildDiaryEntry,
+  buildTargets,
+  buildWorkout,
+  TEST_DATE,
+} from '@sorrel/domain/test';
 import { screen } from '@testing-library/react-native';
 import { range, sumBy } from 'es-toolkit';
 import { buildDailyRecords } from '../../../test/dailyRecords';
@@ -109,9 +114,14 @@ describe('expenditure', () => {
 
 describe('cost', () => {
   async function countRowsRead(dayCount) {
+    const weeklyTargets = range(0, dayCount, 7).map(index => ({
+      type: 'targets',
+      id: addDays(TEST_DATE, -index),
+      data: buildTargets(),
+    }));
     let executeSpy;
     await renderApp({
-      records: buildDailyRecords(dayCount),
+      records: [...buildDailyRecords(dayCount), ...weeklyTargets],
       beforeRender({ connectivity, storage }) {
         connectivity.setOnline(false);
         executeSpy = jest.spyOn(storage.database, 'execute');
