@@ -20,6 +20,7 @@ export * from './reminders/index.ts';
 export * from './scans/index.ts';
 export * from './sync/index.ts';
 export * from './training/index.ts';
+export * from './typedMeals/index.ts';
 export * from './units/index.ts';
 export * from './validation/index.ts';
 export * from './water/index.ts';

@@ -4,8 +4,5 @@ export * from './entryContent.ts';
 export * from './favoriteFood.ts';
 export * from './foodAmount.ts';
 export * from './loggedFoods.ts';
-export * from './matchTypedMeal.ts';
 export * from './meal.ts';
-export * from './parseTypedItem.ts';
-export * from './resolveTypedAmount.ts';
 export * from './sumOptionalNutrient.ts';

@@ -17,6 +17,7 @@ const PLURAL_RULES: [pattern: RegExp, replacement: string][] = [
   [/(..[^s])s$/, '$1'], // eggs
   [/(.(?:ea|o)u)x$/, '$1'], // poireaux, choux
   [/(...[^e]e[lr]?)n$/, '$1'], // Tomaten, Kartoffeln
+  [/eier$/, 'ei'], // Spiegeleier
   [/(..[^aeiou])(?:y|ie)$/, '$1i'], // berry, berries, cookie
   [/(..(?:ch|sh|ss|x|o))e$/, '$1'], // peaches, tomatoes
 ];

@@ -16,7 +16,7 @@ export type FoodSearchState = {
 };
 
 const DEBOUNCE_MS = 300;
-const MAX_CACHED_RESULT_COUNT = 8;
+const MAX_IMMEDIATE_RESULT_COUNT = 8;
 const MAX_OFFLINE_RESULT_COUNT = 40;
 
 function useCatalogSearch(query: string): FoodSearchState {
@@ -63,7 +63,7 @@ function useCatalogSearch(query: string): FoodSearchState {
   };
 }
 
-/** Matches on this phone come at once. The server's are appended, so that no visible row moves. */
+/** Certain matches on this phone come at once. The others are appended, so that no visible row moves. */
 export function useFoodSearch(
   text: string,
   { library, localSearch }: LocalFoods,
@@ -76,17 +76,18 @@ export function useFoodSearch(
   const catalog = useCatalogSearch(query);
 
   if (catalog.status === 'offline' || catalog.status === 'failed') {
-    const foods = local.foods.length > 0 ? local.foods : local.similarFoods;
-    return { ...catalog, foods: foods.slice(0, MAX_OFFLINE_RESULT_COUNT) };
+    return {
+      ...catalog,
+      foods: local.foods.slice(0, MAX_OFFLINE_RESULT_COUNT),
+    };
   }
-
   const isOwnFood = (food: Food): boolean =>
     library.findOwnFood(food.id) !== null;
   const foods = [
-    ...local.foods.filter(
-      (food, index) => index < MAX_CACHED_RESULT_COUNT || isOwnFood(food),
+    ...local.certainFoods.filter(
+      (food, index) => index < MAX_IMMEDIATE_RESULT_COUNT || isOwnFood(food),
     ),
-    ...(local.foods.length === 0 ? local.similarFoods.filter(isOwnFood) : []),
+    ...(local.certainFoods.length === 0 ? local.foods.filter(isOwnFood) : []),
     ...catalog.foods.map(food => library.findOwnFood(food.id) ?? food),
   ];
   return { ...catalog, foods: uniqBy(foods, food => food.id) };

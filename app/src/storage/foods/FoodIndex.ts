@@ -2,8 +2,14 @@ import { type Food, splitSearchWords } from '@sorrel/domain';
 import { compact, uniq } from 'es-toolkit';
 import Fuse from 'fuse.js';
 
-/** How the query's words occur in one of a food's names. */
-export const MATCH_LEVELS = { fuzzy: 0, prefixes: 1, words: 2, name: 3 };
+/** How the query's words occur in one of a food's names. `compound` is "saft" in "Orangensaft". */
+export const MATCH_LEVELS = {
+  fuzzy: 0,
+  compound: 1,
+  prefixes: 2,
+  words: 3,
+  name: 4,
+};
 
 export type FoodMatch = {
   food: Food;
@@ -15,6 +21,8 @@ export type FoodMatch = {
   score: number;
   /** Whether the query names the kind of food: "milk" does for oat milk, not for milk chocolate. */
   isHeadNoun: boolean;
+  /** Whether each query word starts like a word of the displayed name, as it does after most typos. */
+  hasSameInitials: boolean;
   /** The food's position in the index. */
   index: number;
 };
@@ -26,6 +34,9 @@ type IndexedFood = {
   text: string;
   headNoun?: string;
 };
+
+/** Shorter endings match by chance: "ice" in "rice". */
+const MIN_COMPOUND_PART_LENGTH = 4;
 
 function indexFood(food: Food): IndexedFood {
   const names = compact([
@@ -45,10 +56,16 @@ function getMatchLevel(queryWords: string[], nameWords: string[]): number {
       ? MATCH_LEVELS.name
       : MATCH_LEVELS.words;
   }
-  return queryWords.every(prefix =>
-    nameWords.some(word => word.startsWith(prefix)),
-  )
-    ? MATCH_LEVELS.prefixes
+  const isPrefix = (part: string): boolean =>
+    nameWords.some(word => word.startsWith(part));
+  const isSuffix = (part: string): boolean =>
+    part.length >= MIN_COMPOUND_PART_LENGTH &&
+    nameWords.some(word => word.endsWith(part));
+  if (queryWords.every(isPrefix)) {
+    return MATCH_LEVELS.prefixes;
+  }
+  return queryWords.every(part => isPrefix(part) || isSuffix(part))
+    ? MATCH_LEVELS.compound
     : MATCH_LEVELS.fuzzy;
 }
 
@@ -94,6 +111,9 @@ export class FoodIndex {
           nameLevel: levels[0] ?? MATCH_LEVELS.fuzzy,
           score,
           isHeadNoun: item.headNoun === queryWords.at(-1),
+          hasSameInitials: queryWords.every(queryWord =>
+            item.names[0]?.some(word => word[0] === queryWord[0]),
+          ),
           index: refIndex,
         };
       });

@@ -17,17 +17,24 @@ const appleJam = buildFood({
   brand: 'Orchard',
 });
 
-async function createSearch({ customFoods = [], loggedFoods = [] } = {}) {
+const cream = buildFood({ id: 'cream', name: 'Crème fraîche' });
+
+function buildCommonFoods(...nameLists) {
+  return nameLists.map(([name, ...searchTerms], index) =>
+    buildFood({ id: `common:${index}`, name, searchTerms }),
+  );
+}
+
+async function createSearch({
+  cachedFoods = [appleJam, apple, applePie, cream],
+  customFoods = [],
+  loggedFoods = [],
+} = {}) {
   const { foods: cache } = createUserStorage(
     await openMemoryDatabase(),
     Date.now,
   );
-  cache.storeFoods([
-    appleJam,
-    applePie,
-    apple,
-    buildFood({ id: 'cream', name: 'Crème fraîche' }),
-  ]);
+  cache.storeFoods(cachedFoods);
   return new LocalFoodSearch(
     new FoodLibrary({ customFoods, recipes: [] }, cache),
     loggedFoods,
@@ -40,7 +47,9 @@ function listNames(foods) {
 
 describe('searchFoods', () => {
   it('ranks the plain food above dishes and products', async () => {
-    const search = await createSearch();
+    const search = await createSearch({
+      cachedFoods: [appleJam, applePie, apple],
+    });
 
     expect(listNames(search.searchFoods('apple').foods)).toEqual([
       'Apple',
@@ -52,6 +61,7 @@ describe('searchFoods', () => {
   it.each([
     ['app', 'Apple'],
     ['apples', 'Apple'],
+    ['aple', 'Apple'],
     ['äpfel', 'Apple'],
     ['pie apple', 'Apple pie'],
     ['creme fraiche', 'Crème fraîche'],
@@ -62,10 +72,54 @@ describe('searchFoods', () => {
     expect(search.searchFoods(query).foods[0].name).toBe(expectedName);
   });
 
-  it('lists the match of a misspelled query as similar', async () => {
+  it('finds the last part of a compound beside a whole word', async () => {
+    const search = await createSearch({
+      cachedFoods: buildCommonFoods(['Vollkornbrot'], ['Brot']),
+    });
+
+    expect(listNames(search.searchFoods('brot').foods)).toEqual([
+      'Brot',
+      'Vollkornbrot',
+    ]);
+  });
+
+  it('prefers the typo match with the same first letter', async () => {
+    const search = await createSearch({
+      cachedFoods: buildCommonFoods(['Ham', 'Schinken'], ['Chicken']),
+    });
+
+    expect(search.searchFoods('chiken').foods[0].name).toBe('Chicken');
+  });
+
+  it('completes a prefix with the most popular food', async () => {
+    const search = await createSearch({
+      cachedFoods: buildCommonFoods(['Chicken breast, cooked'], ['Chia seeds']),
+    });
+
+    expect(search.searchFoods('chi').foods[0].name).toBe(
+      'Chicken breast, cooked',
+    );
+  });
+
+  it('does not rank a logged food first for a prefix of its foreign name', async () => {
+    const cachedFoods = buildCommonFoods(
+      ['Gherkins', 'Cornichons'],
+      ['Cornflakes'],
+    );
+    const search = await createSearch({
+      cachedFoods,
+      loggedFoods: [cachedFoods[0]],
+    });
+
+    expect(search.searchFoods('corn').foods[0].name).toBe('Cornflakes');
+  });
+
+  it('is not certain of a cached dish that only contains the query', async () => {
     const search = await createSearch();
 
-    expect(search.searchFoods('aple').similarFoods[0].name).toBe('Apple');
+    expect(listNames(search.searchFoods('apple').certainFoods)).not.toContain(
+      'Apple jam',
+    );
   });
 
   it('ranks own foods first and logged foods next', async () => {

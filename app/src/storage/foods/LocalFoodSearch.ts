@@ -5,15 +5,24 @@ import { FoodLibrary } from './FoodLibrary';
 
 type SortKey = (match: FoodMatch) => number | boolean;
 
-/** Equally good matches keep the order of the common foods, which lists the plainest first. */
+/** Equally good matches keep the order of the common foods, which lists the most popular first. */
 const TIE_BREAKERS: SortKey[] = [
   ({ food }) => isCommonFood(food),
   ({ nameLevel }) => nameLevel,
+  ({ hasSameInitials }) => hasSameInitials,
   ({ level, score }) => (level === MATCH_LEVELS.fuzzy ? -score : 0),
   ({ isHeadNoun }) => isHeadNoun,
-  ({ food }) => -food.name.split(' ').length,
+  ({ food, level }) =>
+    level >= MATCH_LEVELS.words ? -food.name.split(' ').length : 0,
   ({ index }) => -index,
 ];
+
+type LocalResults = {
+  /** The matches that may precede the server's: for "ricotta", not a cached ricotta tart. */
+  certainFoods: Food[];
+  /** Every match, starting with `certainFoods`. Typos are allowed when nothing else matches. */
+  foods: Food[];
+};
 
 /** Searches the user's own, logged and cached foods without a network. */
 export class LocalFoodSearch {
@@ -33,18 +42,24 @@ export class LocalFoodSearch {
     );
   }
 
-  /** `foods` contain every word of `query` as typed; `similarFoods` match only when allowing for typos. */
-  searchFoods(query: string): { foods: Food[]; similarFoods: Food[] } {
+  searchFoods(query: string): LocalResults {
     const matches = this.listMatches(query, [
+      match => this.isCertain(match),
       ({ food }) => this.getFamiliarity(food),
       ({ food }) => food.source !== 'product',
       ({ level }) => level,
     ]);
-    const listFoods = (isFuzzy: boolean): Food[] =>
-      matches
-        .filter(({ level }) => (level === MATCH_LEVELS.fuzzy) === isFuzzy)
-        .map(({ food }) => food);
-    return { foods: listFoods(false), similarFoods: listFoods(true) };
+    const literalMatches = matches.filter(
+      ({ level }) => level > MATCH_LEVELS.fuzzy,
+    );
+    return {
+      certainFoods: matches
+        .filter(match => this.isCertain(match))
+        .map(({ food }) => food),
+      foods: (literalMatches.length > 0 ? literalMatches : matches).map(
+        ({ food }) => food,
+      ),
+    };
   }
 
   /** The food that a typed meal means by `name`: "banana" is not the user's banana bread. */
@@ -54,6 +69,21 @@ export class LocalFoodSearch {
       ({ food }) => this.getFamiliarity(food),
     ]);
     return best && best.level >= MATCH_LEVELS.words ? best.food : null;
+  }
+
+  private isCertain({
+    food,
+    level,
+    nameLevel,
+    isHeadNoun,
+  }: FoodMatch): boolean {
+    if (isCommonFood(food) || this.getFamiliarity(food) > 0) {
+      // A prefix counts only in the displayed name: "corn" does not mean gherkins, or cornichons.
+      return level >= MATCH_LEVELS.words || nameLevel >= MATCH_LEVELS.prefixes;
+    }
+    return (
+      level === MATCH_LEVELS.name || (isHeadNoun && food.source !== 'product')
+    );
   }
 
   private getFamiliarity({ id }: Food): number {

@@ -1,0 +1,2 @@
+export * from './matchTypedMeal.ts';
+export * from './resolveTypedAmount.ts';
