@@ -23,7 +23,7 @@ type ToastState = {
   setHostIds: Dispatch<SetStateAction<string[]>>;
 };
 
-const TOAST_DURATION_MS = 6000;
+export const TOAST_DURATION_MS = 6000;
 
 const ShowToastContext = createContext<ShowToast | null>(null);
 const ToastStateContext = createContext<ToastState | null>(null);

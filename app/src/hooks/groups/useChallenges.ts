@@ -8,13 +8,16 @@ import { useApi } from '../../context/SessionContext';
 import { listChallenges } from '../../services/challenges.service';
 import { useToday } from '../useClock';
 import { GROUPS_QUERY_KEY } from './useGroups';
+import { usePendingDeletionIds } from './useUndoableDeletion';
 
 export function useChallenges(groupId: string): UseQueryResult<Challenge[]> {
   const api = useApi();
+  const deletedIds = usePendingDeletionIds();
   return useQuery({
     queryKey: [...GROUPS_QUERY_KEY, groupId, 'challenges'],
     queryFn: ({ signal }) => listChallenges(api, groupId, signal),
-    select: sortChallenges,
+    select: challenges =>
+      sortChallenges(challenges).filter(({ id }) => !deletedIds.includes(id)),
   });
 }
 

@@ -18,6 +18,7 @@ import { useApi } from '../../context/SessionContext';
 import { getFeedPage, setReaction } from '../../services/feed.service';
 import { useGroupErrorToast } from './useGroupMutation';
 import { GROUPS_QUERY_KEY } from './useGroups';
+import { usePendingDeletionIds } from './useUndoableDeletion';
 
 type SetReaction = (item: FeedItem, change: ReactionChange) => void;
 type ItemReaction = ReactionChange & { item: FeedItem };
@@ -51,6 +52,7 @@ function applyFeedReaction(feed: Feed, reaction: ItemReaction): Feed {
 
 export function useFeed(groupId: string): UseInfiniteQueryResult<FeedItem[]> {
   const api = useApi();
+  const deletedIds = usePendingDeletionIds();
   return useInfiniteQuery({
     queryKey: getFeedQueryKey(groupId),
     queryFn: ({
@@ -60,7 +62,8 @@ export function useFeed(groupId: string): UseInfiniteQueryResult<FeedItem[]> {
       getFeedPage(api, groupId, pageParam, signal),
     initialPageParam: undefined,
     getNextPageParam: page => page.nextCursor,
-    select: listFeedItems,
+    select: feed =>
+      listFeedItems(feed).filter(({ id }) => !deletedIds.includes(id)),
   });
 }
 

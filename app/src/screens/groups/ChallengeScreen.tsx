@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { Challenge, Group } from '@sorrel/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,31 +15,31 @@ import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { useChallenges } from '../../hooks/groups/useChallenges';
-import { useConfirmedAction } from '../../hooks/groups/useConfirmedAction';
 import { useGroups, useIsOwner } from '../../hooks/groups/useGroups';
+import { useUndoableDeletion } from '../../hooks/groups/useUndoableDeletion';
 import { useSyncRefreshControl } from '../../hooks/useSyncRefreshControl';
 import { deleteChallenge } from '../../services/challenges.service';
 import type { GroupsScreenProps } from '../../types/routes/groups.type';
 
-type HeaderProps = {
-  group: Group;
-  challenge: Challenge;
-  onDeleted: () => void;
-};
+type HeaderProps = { group: Group; challenge: Challenge };
 
-function ChallengeHeader({
-  group,
-  challenge,
-  onDeleted,
-}: HeaderProps): ReactNode {
+function ChallengeHeader({ group, challenge }: HeaderProps): ReactNode {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const isOwner = useIsOwner(group);
-  const { isPending, startAction } = useConfirmedAction({
-    ...t('groups.challenge.deleteDialog', { returnObjects: true }),
-    isDestructive: true,
+  const startDeletion = useUndoableDeletion({
+    id: challenge.id,
+    undoMessage: t('groups.challenge.deleted'),
     sendRequest: api => deleteChallenge(api, challenge),
-    onSuccess: onDeleted,
   });
+
+  function handleDeletePress(): void {
+    // The second tap of a double tap would start a deletion that Undo does not cancel.
+    if (navigation.isFocused()) {
+      navigation.goBack();
+      startDeletion();
+    }
+  }
 
   return (
     <ScreenHeader title={t('groups.challenge.title')}>
@@ -46,8 +47,7 @@ function ChallengeHeader({
         <IconButton
           icon="trash-can-outline"
           label={t('groups.challenge.delete')}
-          isDisabled={isPending}
-          onPress={startAction}
+          onPress={handleDeletePress}
         />
       )}
     </ScreenHeader>
@@ -55,7 +55,6 @@ function ChallengeHeader({
 }
 
 export function ChallengeScreen({
-  navigation,
   route,
 }: GroupsScreenProps<'Challenge'>): ReactNode {
   const { groupId, challengeId } = route.params;
@@ -76,13 +75,7 @@ export function ChallengeScreen({
   return (
     <Screen
       refreshControl={refreshControl}
-      header={
-        <ChallengeHeader
-          group={group}
-          challenge={challenge}
-          onDeleted={() => navigation.popTo('Group', { groupId })}
-        />
-      }
+      header={<ChallengeHeader group={group} challenge={challenge} />}
       footer={
         !challenge.hasJoined &&
         !hasEnded && <JoinChallengeButton group={group} challenge={challenge} />

@@ -10,9 +10,9 @@ import { useApi } from '../../../context/SessionContext';
 import { useToast } from '../../../context/ToastContext';
 import { getMemberName } from '../../../helpers/groupText.helper';
 import { useBlockMenuItem } from '../../../hooks/groups/useBlockMenuItem';
-import { useConfirmedAction } from '../../../hooks/groups/useConfirmedAction';
 import { useGroupMutation } from '../../../hooks/groups/useGroupMutation';
 import { useIsOwner, useViewerId } from '../../../hooks/groups/useGroups';
+import { useUndoableDeletion } from '../../../hooks/groups/useUndoableDeletion';
 import { deletePost, reportFeedItem } from '../../../services/feed.service';
 import { type MenuItem, MenuSheet } from '../../overlays/MenuSheet';
 import { ReactionSheet } from './Reactions';
@@ -41,9 +41,9 @@ function ItemMenuSheet({
   const isAuthor = useViewerId() === item.userId;
   const isOwner = useIsOwner(group);
   const blockItem = useBlockMenuItem(group.id, item);
-  const deletion = useConfirmedAction({
-    ...t('groups.feed.deleteDialog', { returnObjects: true }),
-    isDestructive: true,
+  const startDeletion = useUndoableDeletion({
+    id: item.id,
+    undoMessage: t('groups.feed.deleted'),
     sendRequest: api => deletePost(api, item),
   });
 
@@ -70,7 +70,7 @@ function ItemMenuSheet({
       label: t('groups.feed.delete'),
       icon: 'trash-can-outline',
       isDestructive: true,
-      onPress: deletion.startAction,
+      onPress: startDeletion,
     });
   }
 

@@ -20,7 +20,7 @@ export function PostComposer({ draft }: { draft: PostDraft }): ReactNode {
   return (
     <Row gap={10} align="flex-start">
       <TextField
-        label={t('groups.feed.placeholder')}
+        label={t('groups.feed.postLabel')}
         placeholder={t('groups.feed.placeholder')}
         isLabelHidden
         value={text}
