@@ -1,1 +1,2 @@
+export * from './parseCodeInput.ts';
 export * from './signIn.ts';

@@ -1,4 +1,4 @@
-import { EMAIL_CODE_LENGTH } from '@sorrel/domain';
+import { EMAIL_CODE_LENGTH, parseCodeInput } from '@sorrel/domain';
 import { range } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -42,9 +42,9 @@ export function CodeInput({ code, hasError, onChange }: Props): ReactNode {
       <TextInput
         aria-label={t('signIn.code.label')}
         value={code}
-        onChangeText={text =>
-          onChange(text.replace(/\D/g, '').slice(0, EMAIL_CODE_LENGTH))
-        }
+        onChangeText={text => onChange(parseCodeInput(text, code))}
+        // A tap must not move the hidden caret between the digits.
+        selection={{ start: code.length }}
         inputMode="numeric"
         autoComplete="one-time-code"
         autoFocus
