@@ -1,5 +1,6 @@
 import { customFoodSchema } from '../src/customFoods/customFood.ts';
 import {
+  createConsent,
   createSets,
   createWorkoutExercise,
   diaryEntrySchema,
@@ -28,7 +29,7 @@ export function buildProfile(overrides = {}) {
     activityLevel: 'sedentary',
     timeZone: 'Europe/Berlin',
     displayName: 'Alex',
-    consent: { version: 1, at: TEST_INSTANT },
+    consent: createConsent(Date.parse(TEST_INSTANT)),
     ...overrides,
   });
 }

@@ -24,6 +24,11 @@ test('settings', async ({ page }) => {
   await pressControl(page, 'Sources and licences');
   await captureScreen(page, 'settings-licences');
 
+  await pressControl(page, /^Fluent Emoji/);
+  await captureScreen(page, 'settings-licence-text');
+
+  await pressControl(page, 'Close');
+
   await pressControl(page, 'Back');
   await setOnline(page, false);
   await pressControl(page, /^Units/);

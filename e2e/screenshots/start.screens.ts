@@ -1,6 +1,7 @@
 import { captureScreen } from '../support/captureScreen.ts';
 import { answerOnboarding, getLatestCode } from '../support/onboarding.ts';
 import {
+  createAccount,
   createEmptyAccount,
   expect,
   fillField,
@@ -33,6 +34,13 @@ test('sign-in', async ({ page }) => {
   );
   await expect(page.getByText(/code isn’t right/)).toBeVisible();
   await captureScreen(page, 'start-code-wrong');
+});
+
+test('consent renewal', async ({ page }) => {
+  const account = await createAccount({ profile: { consent: null } });
+  await page.goto(`/?account=${account.name}`);
+  await expect(page.getByText('Our privacy notice has changed')).toBeVisible();
+  await captureScreen(page, 'start-consent-renewal');
 });
 
 test('onboarding', async ({ page }) => {

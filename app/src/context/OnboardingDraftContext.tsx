@@ -1,4 +1,5 @@
 import {
+  type Consent,
   getLocalDate,
   type LocalDate,
   METRIC_UNITS,
@@ -17,7 +18,7 @@ import { useRequiredContext } from './useRequiredContext';
 
 /** An answer is `undefined` until it has been given and is valid. */
 type OnboardingDraft = Partial<TargetInputs> & {
-  consentedAt?: string;
+  consent?: Consent;
   displayName: string;
   units: Units;
 };

@@ -1,6 +1,6 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { PROFILE_ID } from '@sorrel/domain';
+import { isConsentCurrent, PROFILE_ID } from '@sorrel/domain';
 import { type PropsWithChildren, type ReactNode, useMemo } from 'react';
 import { FormatProvider } from '../context/FormatContext';
 import { ProfileContext } from '../context/ProfileContext';
@@ -10,6 +10,7 @@ import { useRecord, useRecords } from '../hooks/useRecords';
 import { useSetting } from '../hooks/useSetting';
 import { FirstSyncScreen } from '../screens/sync/FirstSyncScreen';
 import { HAS_COMPLETED_PULL } from '../storage/SyncStore';
+import { ConsentNavigator } from './ConsentNavigator';
 import { MainNavigator } from './MainNavigator';
 import { OnboardingNavigator } from './OnboardingNavigator';
 import { SCREEN_OPTIONS } from './screenOptions';
@@ -58,9 +59,15 @@ function SignedInNavigator(): ReactNode {
   return (
     <ProfileContext value={profile}>
       <FormatProvider units={profile.units}>
-        <ThemedContainer>
-          <MainNavigator />
-        </ThemedContainer>
+        {isConsentCurrent(profile.consent) ? (
+          <ThemedContainer>
+            <MainNavigator />
+          </ThemedContainer>
+        ) : (
+          <ThemedContainer key="consent">
+            <ConsentNavigator />
+          </ThemedContainer>
+        )}
       </FormatProvider>
     </ProfileContext>
   );

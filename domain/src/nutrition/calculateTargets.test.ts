@@ -70,8 +70,16 @@ it('reports the rate that the 1200 kcal floor gives', () => {
 
   expect(calculateEnergyBreakdown(inputs, TEST_DATE)).toMatchObject({
     targetKcal: 1200,
-    isFloorApplied: true,
     effectiveWeeklyRateKg: expect.closeTo(-0.315, 2),
+  });
+});
+
+it('separates what the floor adds from the deficit of the goal', () => {
+  const inputs = buildInputs({ goal: 'lose', weeklyRateKg: 1 });
+
+  expect(calculateEnergyBreakdown(inputs, TEST_DATE)).toMatchObject({
+    goalKcal: -1100,
+    floorKcal: 164,
   });
 });
 

@@ -12,7 +12,7 @@ import {
 } from './targets.ts';
 
 export const KCAL_PER_KG = 7700;
-export const PROTEIN_G_PER_KG = 1.8;
+const PROTEIN_G_PER_KG = 1.8;
 const FAT_ENERGY_RATIO = 0.25;
 const MIN_BMI_FOR_WEIGHT_LOSS = 18.5;
 const ACTIVITY_FACTORS: Record<ActivityLevel, number> = {
@@ -28,13 +28,14 @@ export type TargetInputs = Pick<
   'sex' | 'birthDate' | 'heightCm' | 'activityLevel' | 'goal' | 'weeklyRateKg'
 > & { weightKg: number };
 
-/** Integers for which `restingKcal + movementKcal + goalKcal === targetKcal`. */
+/** Integers for which `restingKcal + movementKcal + goalKcal + floorKcal === targetKcal`. */
 export type EnergyBreakdown = {
   restingKcal: number;
   movementKcal: number;
   goalKcal: number;
+  /** What is added to reach the lowest allowed target. */
+  floorKcal: number;
   targetKcal: number;
-  isFloorApplied: boolean;
   /** The signed weekly change that `targetKcal` gives. */
   effectiveWeeklyRateKg: number;
 };
@@ -69,22 +70,25 @@ export function calculateEnergyBreakdown(
   const maintenanceKcal = Math.round(
     restingKcal * ACTIVITY_FACTORS[inputs.activityLevel],
   );
-  const requestedKcal = maintenanceKcal + Math.round(calculateGoalKcal(inputs));
-  const targetKcal = Math.max(requestedKcal, TARGET_KCAL_RANGE.min);
-  const goalKcal = targetKcal - maintenanceKcal;
+  const goalKcal = Math.round(calculateGoalKcal(inputs));
+  const floorKcal = Math.max(
+    0,
+    TARGET_KCAL_RANGE.min - (maintenanceKcal + goalKcal),
+  );
 
   return {
     restingKcal: Math.round(restingKcal),
     movementKcal: maintenanceKcal - Math.round(restingKcal),
     goalKcal,
-    targetKcal,
-    isFloorApplied: targetKcal > requestedKcal,
-    effectiveWeeklyRateKg: (goalKcal * DAYS_PER_WEEK) / KCAL_PER_KG,
+    floorKcal,
+    targetKcal: maintenanceKcal + goalKcal + floorKcal,
+    effectiveWeeklyRateKg:
+      ((goalKcal + floorKcal) * DAYS_PER_WEEK) / KCAL_PER_KG,
   };
 }
 
 /** Protein is reduced when it and fat together would exceed `kcal`. */
-export function calculateMacroTargets(
+function calculateMacroTargets(
   kcal: number,
   weightKg: number,
 ): Pick<Targets, 'proteinG' | 'carbsG' | 'fatG'> {

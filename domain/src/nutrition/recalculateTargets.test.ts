@@ -1,10 +1,6 @@
 import { expect, it } from 'vitest';
 import { buildProfile, buildTargets, TEST_DATE } from '../../test/builders.ts';
-import { calculateMacroTargets } from './calculateTargets.ts';
-import {
-  getImpliedWeightKg,
-  recalculateTargets,
-} from './recalculateTargets.ts';
+import { recalculateTargets } from './recalculateTargets.ts';
 
 const inputs = { ...buildProfile(), weightKg: 80 };
 const lossInputs = { ...inputs, goal: 'lose', weeklyRateKg: 0.5 };
@@ -25,10 +21,4 @@ it('keeps the water target and adjustForActivity', () => {
 
 it('returns null when the targets already match', () => {
   expect(recalculateTargets(buildTargets(), inputs, TEST_DATE)).toBeNull();
-});
-
-it('keeps the protein target at the implied weight', () => {
-  const weightKg = getImpliedWeightKg(buildTargets({ proteinG: 131 }));
-
-  expect(calculateMacroTargets(1800, weightKg).proteinG).toBe(131);
 });

@@ -1,9 +1,5 @@
 import type { LocalDate } from '../dates/localDate.ts';
-import {
-  calculateTargets,
-  PROTEIN_G_PER_KG,
-  type TargetInputs,
-} from './calculateTargets.ts';
+import { calculateTargets, type TargetInputs } from './calculateTargets.ts';
 import type { Targets } from './targets.ts';
 
 const CALCULATED_FIELDS = ['kcal', 'proteinG', 'carbsG', 'fatG'] as const;
@@ -25,9 +21,4 @@ export function recalculateTargets(
   )
     ? null
     : targets;
-}
-
-/** The weight for which `calculateMacroTargets` keeps the protein target. For a user without weight entries. */
-export function getImpliedWeightKg({ proteinG }: Targets): number {
-  return proteinG / PROTEIN_G_PER_KG;
 }

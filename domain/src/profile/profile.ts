@@ -3,16 +3,14 @@ import { METRIC_UNITS, unitsSchema } from '../units/units.ts';
 import {
   createRangeSchema,
   createTextSchema,
-  instantSchema,
   localDateSchema,
   makeOptional,
   timeZoneSchema,
 } from '../validation/schemas.ts';
 import { WEIGHT_KG_RANGE } from '../weight/weightEntry.ts';
+import { consentSchema } from './consent.ts';
 
 export const PROFILE_ID = 'profile';
-/** Increment when the consent text or the privacy notice changes in substance. */
-export const CONSENT_VERSION = 1;
 export const MAX_DISPLAY_NAME_LENGTH = 40;
 export const AGE_RANGE = { min: 18, max: 100 };
 export const HEIGHT_CM_RANGE = { min: 100, max: 250 };
@@ -38,9 +36,7 @@ export const profileSchema = z
     activityLevel: z.enum(ACTIVITY_LEVELS),
     timeZone: timeZoneSchema,
     displayName: makeOptional(createTextSchema(MAX_DISPLAY_NAME_LENGTH).min(1)),
-    consent: makeOptional(
-      z.object({ version: z.int().min(1), at: instantSchema }),
-    ),
+    consent: makeOptional(consentSchema),
     units: unitsSchema.default(METRIC_UNITS),
     goalWeightKg: makeOptional(createRangeSchema(WEIGHT_KG_RANGE)),
     /** When the user last accepted or declined a suggested calorie target. */

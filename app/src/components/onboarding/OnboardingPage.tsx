@@ -39,9 +39,8 @@ export function OnboardingPage({
   const navigation = useNavigation<NavigationProp<OnboardingStackParams>>();
   const { sessionManager } = useAppRuntime();
   const { draft } = useOnboardingDraft();
-  const hasRateStep = draft.goal === 'lose' || draft.goal === 'gain';
   const steps = ONBOARDING_STEPS.filter(
-    name => name !== 'WeeklyRate' || hasRateStep,
+    name => name !== 'WeeklyRate' || draft.goal !== 'keep',
   );
   const stepIndex = steps.indexOf(step);
   const nextStep = steps[stepIndex + 1];

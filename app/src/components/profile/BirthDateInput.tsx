@@ -22,23 +22,33 @@ type Props = {
   onChange: (birthDate: LocalDate | undefined) => void;
 };
 
-const DATE_PARTS = [
-  { name: 'day', digitCount: 2 },
-  { name: 'month', digitCount: 2 },
-  { name: 'year', digitCount: 4 },
-] as const;
+const DAY = { name: 'day', digitCount: 2 } as const;
+const MONTH = { name: 'month', digitCount: 2 } as const;
+const YEAR = { name: 'year', digitCount: 4 } as const;
+const CENTURIES = ['19', '20'];
 
-type DateTexts = Record<(typeof DATE_PARTS)[number]['name'], string>;
+type DatePart = typeof DAY | typeof MONTH | typeof YEAR;
+type DateTexts = Record<DatePart['name'], string>;
 type ParsedBirthDate = {
   birthDate?: LocalDate;
-  error?: 'invalidDate' | 'ageRange';
+  error?: 'shortYear' | 'invalidDate' | 'ageRange';
 };
+
+function listDateParts(locale: string): DatePart[] {
+  const isMonthFirst = new Date('2000-12-31T12:00')
+    .toLocaleDateString(locale)
+    .startsWith('12');
+  return isMonthFirst ? [MONTH, DAY, YEAR] : [DAY, MONTH, YEAR];
+}
 
 function parseBirthDate(
   { day, month, year }: DateTexts,
   today: LocalDate,
 ): ParsedBirthDate {
-  if (day === '' || month === '' || year.length < 4) {
+  if (year.length === 2 && !CENTURIES.includes(year)) {
+    return { error: 'shortYear' };
+  }
+  if (day === '' || month === '' || year.length < YEAR.digitCount) {
     return {};
   }
   const { data: birthDate } = localDateSchema.safeParse(
@@ -58,7 +68,7 @@ export function BirthDateInput({
   onChange,
 }: Props): ReactNode {
   const { t } = useTranslation();
-  const { formatDate } = useFormat();
+  const { locale, formatDate } = useFormat();
   const inputsRef = useRef<(TextInput | null)[]>([]);
   const [texts, setTexts] = useState<DateTexts>({
     day: initialDate.slice(8),
@@ -70,7 +80,7 @@ export function BirthDateInput({
   return (
     <Column gap={12}>
       <Row gap={10}>
-        {DATE_PARTS.map(({ name, digitCount }, index) => (
+        {listDateParts(locale).map(({ name, digitCount }, index) => (
           <TextField
             key={name}
             ref={input => {

@@ -1,6 +1,7 @@
 import {
   ACTIVITY_LEVELS,
   type ActivityLevel,
+  getDefaultWeeklyRateKg,
   type Goal,
   GOALS,
   type Profile,
@@ -10,16 +11,14 @@ import {
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { PictureName } from '../../assets/pictures.data';
+import { useFormat } from '../../context/FormatContext';
 import { OptionCard } from '../forms/OptionCard';
 import { Notice } from '../states/Notice';
 
 type Props<Value> = { selectedValue?: Value; onSelect: (value: Value) => void };
 
-type GoalOptionsProps = {
-  selectedValue?: Goal;
-  isLossAllowed: boolean;
-  onSelect: (selection: Pick<Profile, 'goal' | 'weeklyRateKg'>) => void;
-};
+export type GoalSelection = Pick<Profile, 'goal' | 'weeklyRateKg'>;
+type GoalOptionsProps = Props<GoalSelection> & { isLossAllowed: boolean };
 
 const SEX_PICTURES: Record<Sex, PictureName> = { female: 'woman', male: 'man' };
 const ACTIVITY_PICTURES: Record<ActivityLevel, PictureName> = {
@@ -32,11 +31,6 @@ const GOAL_PICTURES: Record<Goal, PictureName> = {
   lose: 'chartDown',
   keep: 'scales',
   gain: 'biceps',
-};
-const DEFAULT_WEEKLY_RATES_KG: Record<Goal, number> = {
-  lose: 0.5,
-  keep: 0,
-  gain: 0.25,
 };
 
 export function SexOptions({ selectedValue, onSelect }: Props<Sex>): ReactNode {
@@ -75,6 +69,11 @@ export function GoalOptions({
   onSelect,
 }: GoalOptionsProps): ReactNode {
   const { t } = useTranslation();
+  const { units } = useFormat();
+  const getWeeklyRateKg = (goal: Goal): number =>
+    goal === selectedValue?.goal
+      ? selectedValue.weeklyRateKg
+      : getDefaultWeeklyRateKg(goal, units.weight);
   return (
     <>
       {GOALS.filter(goal => goal !== 'lose' || isLossAllowed).map(goal => (
@@ -83,9 +82,9 @@ export function GoalOptions({
           title={t(`profile.goals.${goal}.title`)}
           description={t(`profile.goals.${goal}.description`)}
           picture={GOAL_PICTURES[goal]}
-          isSelected={goal === selectedValue}
+          isSelected={goal === selectedValue?.goal}
           onPress={() =>
-            onSelect({ goal, weeklyRateKg: DEFAULT_WEEKLY_RATES_KG[goal] })
+            onSelect({ goal, weeklyRateKg: getWeeklyRateKg(goal) })
           }
         />
       ))}

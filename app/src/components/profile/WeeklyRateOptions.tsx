@@ -1,9 +1,10 @@
 import {
   calculateEnergyBreakdown,
+  listWeeklyRatesKg,
   type LocalDate,
-  MAX_WEEKLY_RATE_KG,
   type TargetInputs,
 } from '@sorrel/domain';
+import { union } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../context/FormatContext';
@@ -16,11 +17,11 @@ type Props = {
   onSelect: (weeklyRateKg: number) => void;
 };
 
-const RATE_OPTIONS = [
-  { weeklyRateKg: 0.25, picture: 'turtle' },
-  { weeklyRateKg: 0.5, picture: 'shoe' },
-  { weeklyRateKg: 0.75, picture: 'rabbit' },
-  { weeklyRateKg: 1, picture: 'rocket' },
+const RATE_PICTURES = [
+  { maxRateKg: 0.25, picture: 'turtle' },
+  { maxRateKg: 0.5, picture: 'shoe' },
+  { maxRateKg: 0.75, picture: 'rabbit' },
+  { maxRateKg: 1, picture: 'rocket' },
 ] as const;
 
 export function WeeklyRateOptions({
@@ -29,34 +30,35 @@ export function WeeklyRateOptions({
   onSelect,
 }: Props): ReactNode {
   const { t } = useTranslation();
-  const { formatQuantity } = useFormat();
-  const maxRateKg =
-    inputs.goal === 'keep' ? 0 : MAX_WEEKLY_RATE_KG[inputs.goal];
+  const { units, formatQuantity } = useFormat();
+  // The selected rate may have been chosen in the other unit.
+  const ratesKg = union(listWeeklyRatesKg(inputs.goal, units.weight), [
+    inputs.weeklyRateKg,
+  ]).sort((left, right) => left - right);
 
   return (
     <>
-      {RATE_OPTIONS.filter(option => option.weeklyRateKg <= maxRateKg).map(
-        ({ weeklyRateKg, picture }) => (
-          <OptionCard
-            key={weeklyRateKg}
-            title={t('profile.weeklyRate', {
-              weight: formatQuantity('weight', weeklyRateKg, {
-                decimalCount: 2,
-              }),
-            })}
-            description={t('profile.targets.perDay', {
-              amount: formatQuantity(
-                'energy',
-                calculateEnergyBreakdown({ ...inputs, weeklyRateKg }, today)
-                  .targetKcal,
-              ),
-            })}
-            picture={picture}
-            isSelected={weeklyRateKg === inputs.weeklyRateKg}
-            onPress={() => onSelect(weeklyRateKg)}
-          />
-        ),
-      )}
+      {ratesKg.map(weeklyRateKg => (
+        <OptionCard
+          key={weeklyRateKg}
+          title={t('profile.weeklyRate', {
+            weight: formatQuantity('weight', weeklyRateKg, { decimalCount: 2 }),
+          })}
+          description={t('profile.targets.perDay', {
+            amount: formatQuantity(
+              'energy',
+              calculateEnergyBreakdown({ ...inputs, weeklyRateKg }, today)
+                .targetKcal,
+            ),
+          })}
+          picture={
+            RATE_PICTURES.find(({ maxRateKg }) => weeklyRateKg <= maxRateKg)
+              ?.picture
+          }
+          isSelected={weeklyRateKg === inputs.weeklyRateKg}
+          onPress={() => onSelect(weeklyRateKg)}
+        />
+      ))}
       <EnergyFloorNotice breakdown={calculateEnergyBreakdown(inputs, today)} />
     </>
   );

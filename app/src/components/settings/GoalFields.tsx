@@ -1,8 +1,4 @@
-import {
-  type ActivityLevel,
-  isWeightLossAllowed,
-  type Profile,
-} from '@sorrel/domain';
+import { type ActivityLevel, isWeightLossAllowed } from '@sorrel/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../context/FormatContext';
@@ -10,7 +6,11 @@ import type { ProfileDraft } from '../../hooks/settings/useProfileDraft';
 import { useToday } from '../../hooks/useClock';
 import { AppText } from '../AppText';
 import { ListCard } from '../layout/ListCard';
-import { ActivityLevelOptions, GoalOptions } from '../profile/ProfileOptions';
+import {
+  ActivityLevelOptions,
+  GoalOptions,
+  type GoalSelection,
+} from '../profile/ProfileOptions';
 import { WeeklyRateOptions } from '../profile/WeeklyRateOptions';
 import { ChoiceRow } from './ProfileFieldRow';
 
@@ -21,19 +21,14 @@ function GoalRow({ draft }: Props): ReactNode {
   const { t } = useTranslation();
 
   return (
-    <ChoiceRow<Pick<Profile, 'goal' | 'weeklyRateKg'>>
+    <ChoiceRow<GoalSelection>
       icon="bullseye-arrow"
       title={t('settings.profile.goal')}
       valueText={t(`profile.goals.${profile.goal}.title`)}
-      onChange={selection => {
-        // Selecting the current goal again must not reset its rate.
-        if (selection.goal !== profile.goal) {
-          updateProfile(selection);
-        }
-      }}
+      onChange={updateProfile}
       renderOptions={onSelect => (
         <GoalOptions
-          selectedValue={profile.goal}
+          selectedValue={profile}
           isLossAllowed={
             weightKg === undefined ||
             isWeightLossAllowed(weightKg, profile.heightCm)

@@ -48,6 +48,12 @@ export function TargetsBreakdown({
           label={t(`profile.targets.goals.${inputs.goal}`)}
           value={formatTerm(breakdown.goalKcal)}
         />
+        {breakdown.floorKcal > 0 && (
+          <FigureRow
+            label={t('profile.targets.floor')}
+            value={formatTerm(breakdown.floorKcal)}
+          />
+        )}
         {adjustmentKcal !== 0 && (
           <FigureRow
             label={adjustmentLabel ?? t('profile.targets.adjustment')}

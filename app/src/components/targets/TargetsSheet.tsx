@@ -1,127 +1,86 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import {
-  calculateMacroTargets,
-  MACROS,
-  TARGET_KCAL_RANGE,
-  TARGET_MACRO_G_RANGE,
-  TARGET_WATER_ML_RANGE,
-  type Targets,
-} from '@sorrel/domain';
-import { mapValues } from 'es-toolkit';
+import { KCAL_PER_GRAM, MACROS, type Targets } from '@sorrel/domain';
 import type { ReactNode } from 'react';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
-import { useNumberFields } from '../../hooks/useNumberFields';
+import {
+  type TargetsDraft,
+  useTargetsDraft,
+} from '../../hooks/settings/useTargetsDraft';
+import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { Disclaimer } from '../Disclaimer';
-import { FormNumberField } from '../forms/FormTextField';
+import { NUMBER_INPUT_PROPS } from '../forms/FormTextField';
+import { TextField } from '../forms/TextField';
 import { Column, Row } from '../layout/Stack';
 import { Sheet } from '../overlays/Sheet';
+import { MacroEnergyNotice } from './MacroEnergyNotice';
 
 type Props = {
   targets: Targets;
-  weightKg: number;
   onSave: (targets: Targets) => void;
   onClose: () => void;
 };
 
-const MACRO_FIELD = {
-  quantity: 'g',
-  range: TARGET_MACRO_G_RANGE,
-  isInteger: true,
-} as const;
+function MacroFields({
+  draft: { targets, fieldProps },
+}: {
+  draft: TargetsDraft;
+}): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Row gap={10} align="flex-start">
+      {MACROS.map(macro => (
+        <Column key={macro} flex={1} gap={4}>
+          <TextField
+            {...NUMBER_INPUT_PROPS}
+            {...fieldProps[`${macro}G`]}
+            label={t(`common.nutrients.${macro}`)}
+          />
+          {targets && (
+            <AppText variant="caption" weight="semibold" color={macro}>
+              {t('profile.targets.energyShare', {
+                percent: Math.round(
+                  (100 * targets[`${macro}G`] * KCAL_PER_GRAM[macro]) /
+                    targets.kcal,
+                ),
+              })}
+            </AppText>
+          )}
+        </Column>
+      ))}
+    </Row>
+  );
+}
 
 /** Sets targets by hand. */
-export function TargetsSheet({
-  targets,
-  weightKg,
-  onSave,
-  onClose,
-}: Props): ReactNode {
+export function TargetsSheet({ targets, onSave, onClose }: Props): ReactNode {
   const { t } = useTranslation();
-  const fields = useNumberFields({
-    kcal: {
-      quantity: 'energy',
-      range: TARGET_KCAL_RANGE,
-      isInteger: true,
-      initialValue: targets.kcal,
-    },
-    proteinG: { ...MACRO_FIELD, initialValue: targets.proteinG },
-    carbsG: { ...MACRO_FIELD, initialValue: targets.carbsG },
-    fatG: { ...MACRO_FIELD, initialValue: targets.fatG },
-    waterMl: {
-      quantity: 'volume',
-      range: TARGET_WATER_ML_RANGE,
-      isInteger: true,
-      initialValue: targets.waterMl,
-    },
-  });
-  const defaultValues = mapValues(fields, field => field.initialText);
-  const form = useForm({
-    defaultValues,
-    resolver: zodResolver(z.object(mapValues(fields, field => field.schema))),
-  });
-
-  async function fitMacrosToEnergy(): Promise<void> {
-    if (await form.trigger('kcal')) {
-      const macroTargets = calculateMacroTargets(
-        fields.kcal.schema.parse(form.getValues('kcal')),
-        weightKg,
-      );
-      MACROS.forEach(macro =>
-        form.setValue(`${macro}G`, String(macroTargets[`${macro}G`]), {
-          shouldDirty: true,
-          shouldValidate: true,
-        }),
-      );
-    }
-  }
+  const draft = useTargetsDraft(targets);
 
   return (
     <Sheet
       title={t('profile.targets.adjust')}
-      isDirty={form.formState.isDirty}
+      isDirty={draft.isDirty}
       onClose={onClose}
       footer={
         <Button
           label={t('common.save')}
-          onPress={form.handleSubmit(values =>
-            onSave({ ...targets, ...values }),
-          )}
+          onPress={() =>
+            draft.targets ? onSave(draft.targets) : draft.showErrors()
+          }
         />
       }
     >
-      <FormNumberField
-        control={form.control}
-        name="kcal"
+      <TextField
+        {...NUMBER_INPUT_PROPS}
+        {...draft.fieldProps.kcal}
         label={t('common.nutrients.energy')}
-        unitLabel={fields.kcal.unitLabel}
       />
-      <Row gap={10} align="flex-start">
-        {MACROS.map(macro => (
-          <Column key={macro} flex={1}>
-            <FormNumberField
-              control={form.control}
-              name={`${macro}G`}
-              label={t(`common.nutrients.${macro}`)}
-              unitLabel={t('common.units.g')}
-            />
-          </Column>
-        ))}
-      </Row>
-      <Button
-        label={t('profile.targets.fitMacros')}
-        icon="auto-fix"
-        variant="tonal"
-        isCompact
-        onPress={fitMacrosToEnergy}
-      />
-      <FormNumberField
-        control={form.control}
-        name="waterMl"
+      <MacroFields draft={draft} />
+      {draft.targets && <MacroEnergyNotice targets={draft.targets} />}
+      <TextField
+        {...NUMBER_INPUT_PROPS}
+        {...draft.fieldProps.waterMl}
         label={t('water.title')}
-        unitLabel={fields.waterMl.unitLabel}
       />
       <Disclaimer />
     </Sheet>

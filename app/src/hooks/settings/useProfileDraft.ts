@@ -14,6 +14,7 @@ import { useLatestWeightKg } from './useLatestWeightKg';
 export type ProfileDraft = {
   profile: Profile;
   weightKg?: number;
+  /** The user has changed a field. */
   isDirty: boolean;
   /** The goal `lose` was replaced because of the BMI limit. */
   isLossRefused: boolean;
@@ -41,7 +42,7 @@ export function useProfileDraft(): ProfileDraft {
   return {
     profile,
     weightKg,
-    isDirty: !isEqual(profile, storedProfile),
+    isDirty: !isEqual({ ...storedProfile, ...changes }, storedProfile),
     isLossRefused: profile.goal !== (changes.goal ?? storedProfile.goal),
     isGoalWeightDropped: profile.goalWeightKg !== storedProfile.goalWeightKg,
     currentTargets,

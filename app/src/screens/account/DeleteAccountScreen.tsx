@@ -1,3 +1,4 @@
+import { type NavigationProp, useNavigation } from '@react-navigation/native';
 import { DELETION_KEYWORD, isDeletionKeyword } from '@sorrel/domain';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,7 +14,11 @@ import { Tile } from '../../components/Picture';
 import { Notice } from '../../components/states/Notice';
 import { getErrorText } from '../../helpers/errorText.helper';
 import { useAccountDeletion } from '../../hooks/account/useAccountDeletion';
-import type { SettingsScreenProps } from '../../types/routes/settings.type';
+import { useOpenUrl } from '../../hooks/settings/useOpenUrl';
+import type { SettingsStackParams } from '../../types/routes/settings.type';
+
+const PLAY_SUBSCRIPTIONS_URL =
+  'https://play.google.com/store/account/subscriptions';
 
 const EFFECTS = [
   { key: 'records', picture: 'wastebasket' },
@@ -53,10 +58,11 @@ function DeletionForm(): ReactNode {
   );
 }
 
-export function DeleteAccountScreen({
-  navigation,
-}: SettingsScreenProps<'DeleteAccount'>): ReactNode {
+export function DeleteAccountScreen(): ReactNode {
   const { t } = useTranslation();
+  const navigation =
+    useNavigation<NavigationProp<Pick<SettingsStackParams, 'DataExport'>>>();
+  const openUrl = useOpenUrl();
 
   return (
     <Screen
@@ -68,8 +74,8 @@ export function DeleteAccountScreen({
       <Notice
         message={t('account.deletion.subscription')}
         action={{
-          label: t('account.deletion.viewSubscription'),
-          onPress: () => navigation.navigate('Subscription'),
+          label: t('account.deletion.openGooglePlay'),
+          onPress: () => openUrl(PLAY_SUBSCRIPTIONS_URL),
         }}
       />
       <ListCard>

@@ -48,13 +48,13 @@ export function ActivityLevelScreen(): ReactNode {
 
 export function GoalScreen(): ReactNode {
   const { t } = useTranslation();
-  const { draft, updateDraft } = useOnboardingDraft();
+  const { draft, targetInputs, updateDraft } = useOnboardingDraft();
   const isLossAllowed =
     draft.weightKg !== undefined &&
     draft.heightCm !== undefined &&
     isWeightLossAllowed(draft.weightKg, draft.heightCm);
   const selectedGoal =
-    draft.goal === 'lose' && !isLossAllowed ? undefined : draft.goal;
+    draft.goal === 'lose' && !isLossAllowed ? undefined : targetInputs;
 
   return (
     <OnboardingPage

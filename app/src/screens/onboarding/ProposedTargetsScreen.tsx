@@ -1,9 +1,4 @@
-import {
-  calculateTargets,
-  CONSENT_VERSION,
-  PROFILE_ID,
-  type Targets,
-} from '@sorrel/domain';
+import { calculateTargets, PROFILE_ID, type Targets } from '@sorrel/domain';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
@@ -24,16 +19,11 @@ export function ProposedTargetsScreen(): ReactNode {
   const [adjustedTargets, setAdjustedTargets] = useState<Targets>();
   const [isAdjusting, setIsAdjusting] = useState(false);
 
-  if (!targetInputs || !draft.consentedAt) {
+  if (!targetInputs || !draft.consent) {
     return null;
   }
   const targets = adjustedTargets ?? calculateTargets(targetInputs, today);
-  const profile = {
-    ...draft,
-    ...targetInputs,
-    timeZone: clock.getTimeZone(),
-    consent: { version: CONSENT_VERSION, at: draft.consentedAt },
-  };
+  const profile = { ...draft, ...targetInputs, timeZone: clock.getTimeZone() };
 
   const finishOnboarding = (): boolean =>
     writeRecords([
@@ -71,7 +61,7 @@ export function ProposedTargetsScreen(): ReactNode {
       {isAdjusting && (
         <TargetsSheet
           targets={targets}
-          weightKg={targetInputs.weightKg}
+
           onSave={savedTargets => {
             setAdjustedTargets(savedTargets);
             setIsAdjusting(false);

@@ -78,7 +78,7 @@ export function EditProfileScreen(): ReactNode {
       footer={
         <Button
           label={t('common.save')}
-          isDisabled={!draft.isDirty || isNameBlank}
+          isDisabled={!(draft.isDirty || draft.isLossRefused) || isNameBlank}
           onPress={() =>
             draft.newTargets ? setIsReviewingTargets(true) : saveProfile()
           }

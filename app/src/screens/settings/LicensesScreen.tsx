@@ -1,26 +1,17 @@
-import { Fragment, type ReactNode } from 'react';
+import { Fragment, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
-import { Icon } from '../../components/Icon';
 import { ListCard } from '../../components/layout/ListCard';
 import { ListRow } from '../../components/layout/ListRow';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { SectionHeader } from '../../components/layout/SectionHeader';
-import { CREDIT_SECTIONS } from '../../constants/credits.data';
-import { useDependencies } from '../../context/AppContext';
-import { useToast } from '../../context/ToastContext';
+import { CreditSheet } from '../../components/settings/CreditSheet';
+import { type Credit, CREDIT_SECTIONS } from '../../constants/credits.data';
 
 export function LicensesScreen(): ReactNode {
   const { t } = useTranslation();
-  const { links } = useDependencies();
-  const showToast = useToast();
-
-  function openWebsite(url: string): void {
-    links
-      .openUrl(url)
-      .catch(() => showToast({ message: t('settings.licenses.noBrowser') }));
-  }
+  const [openCredit, setOpenCredit] = useState<Credit | null>(null);
 
   return (
     <Screen header={<ScreenHeader title={t('settings.licenses.title')} />}>
@@ -29,19 +20,20 @@ export function LicensesScreen(): ReactNode {
         <Fragment key={key}>
           <SectionHeader title={t(`settings.licenses.sections.${key}`)} />
           <ListCard>
-            {credits.map(({ name, author, license, url }) => (
+            {credits.map(credit => (
               <ListRow
-                key={name}
-                title={name}
-                subtitle={`${author} · ${license}`}
-                value={<Icon name="open-in-new" size={18} color="textMuted" />}
-                hasChevron={false}
-                onPress={() => openWebsite(url)}
+                key={credit.name}
+                title={credit.name}
+                subtitle={`${credit.author} · ${credit.license.name}`}
+                onPress={() => setOpenCredit(credit)}
               />
             ))}
           </ListCard>
         </Fragment>
       ))}
+      {openCredit && (
+        <CreditSheet credit={openCredit} onClose={() => setOpenCredit(null)} />
+      )}
     </Screen>
   );
 }

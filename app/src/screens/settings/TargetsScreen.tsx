@@ -1,6 +1,5 @@
 import {
   applyProfileChanges,
-  getImpliedWeightKg,
   recalculateTargets,
   type Targets,
 } from '@sorrel/domain';
@@ -25,13 +24,11 @@ import { useTargets } from '../../hooks/useDaySummaries';
 type ActionsProps = {
   targets: Targets;
   calculatedTargets: Targets | null;
-  weightKg?: number;
 };
 
 function TargetsActions({
   targets,
   calculatedTargets,
-  weightKg,
 }: ActionsProps): ReactNode {
   const { t } = useTranslation();
   const saveSettings = useSaveSettings();
@@ -70,7 +67,7 @@ function TargetsActions({
       {openSheet === 'manual' && (
         <TargetsSheet
           targets={targets}
-          weightKg={weightKg ?? getImpliedWeightKg(targets)}
+
           onSave={saveTargets}
           onClose={closeSheet}
         />
@@ -110,7 +107,6 @@ export function TargetsScreen(): ReactNode {
           calculatedTargets={
             inputs && recalculateTargets(targets, inputs, today)
           }
-          weightKg={weightKg}
         />
       }
     >

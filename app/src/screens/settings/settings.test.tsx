@@ -68,6 +68,16 @@ describe('profile and goal', () => {
     expect(getProfile(app).displayName).toBe('Robin');
   });
 
+  it('closes untouched without asking when the BMI rules out the goal', async () => {
+    await openSettings(/^Profile and goal/, {
+      profile: { goal: 'lose', weeklyRateKg: 0.5, heightCm: 210 },
+    });
+
+    await pressControl('Back');
+
+    expect(screen.queryByText('Discard changes?')).toBeNull();
+  });
+
   it('asks before discarding an edit', async () => {
     await openSettings(/^Profile and goal/);
     await fillField('Your name', 'Robin');
@@ -98,6 +108,41 @@ describe('targets', () => {
       id: TEST_DATE,
       kcal: 1800,
     });
+  });
+
+  it('fits the macros to a new energy target', async () => {
+    const app = await openSettings(/^Daily targets/);
+    await pressControl('Adjust targets');
+
+    await fillField('Energy', '1800');
+    await pressControl('Save');
+
+    expect(listTargets(app).at(-1)).toMatchObject({
+      proteinG: 144,
+      carbsG: 194,
+      fatG: 50,
+    });
+  });
+
+  it('keeps a typed macro when the energy changes', async () => {
+    const app = await openSettings(/^Daily targets/);
+    await pressControl('Adjust targets');
+    await fillField('Fat', '70');
+
+    await fillField('Energy', '1800');
+    await pressControl('Save');
+
+    expect(listTargets(app).at(-1).fatG).toBe(70);
+  });
+
+  it('rejects an energy target below 1200 kcal', async () => {
+    await openSettings(/^Daily targets/);
+    await pressControl('Adjust targets');
+
+    await fillField('Energy', '900');
+    await pressControl('Save');
+
+    expect(screen.getByText('Enter 1,200–10,000 kcal')).toBeOnTheScreen();
   });
 
   it('writes nothing for an untouched form', async () => {
@@ -161,6 +206,17 @@ describe('time zone', () => {
     await pressControl(/^Reykjavik/);
 
     expect(getProfile(app).timeZone).toBe('Atlantic/Reykjavik');
+  });
+});
+
+describe('sources and licences', () => {
+  it('links Open Food Facts to its license', async () => {
+    const app = await openSettings('Sources and licences');
+    await pressControl(/^Open Food Facts/);
+
+    await pressControl('Open Database License');
+
+    expect(app.links.openedUrls).toEqual([expect.stringContaining('/odbl/')]);
   });
 });
 

@@ -7,6 +7,13 @@ export type SignInStackParams = {
   PrivacyNotice: undefined;
 };
 
+export type ConsentStackParams = {
+  ConsentRenewal: undefined;
+  PrivacyNotice: undefined;
+  DataExport: undefined;
+  DeleteAccount: undefined;
+};
+
 export const ONBOARDING_STEPS = [
   'Consent',
   'DisplayName',
