@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
@@ -15,6 +16,9 @@ export default defineConfig({
   test: {
     globalSetup: 'test/globalSetup.ts',
     isolate: false,
+    // A worker opens up to about 20 of PostgreSQL's default 100 connections.
+    maxWorkers: Math.min(availableParallelism(), 4),
+    expect: { poll: { timeout: 20_000 } },
     testTimeout: 30_000,
     hookTimeout: 60_000,
   },

@@ -16,7 +16,9 @@ CREATE TABLE sessions (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
   token_hash bytea NOT NULL UNIQUE,
-  created_at timestamptz NOT NULL
+  created_at timestamptz NOT NULL,
+  -- Updated at most once a day.
+  last_used_at timestamptz NOT NULL
 );
 CREATE INDEX ON sessions (user_id);
 

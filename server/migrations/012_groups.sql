@@ -90,20 +90,30 @@ CREATE TABLE challenge_participants (
 );
 CREATE INDEX ON challenge_participants (user_id);
 
--- The SQL form of `listCountedWorkouts`: finished workouts, without imports that
--- overlap a workout recorded in Sorrel or an import with more energy.
-CREATE VIEW counted_workouts AS
-SELECT user_id, id, date, title, duration_min, started_at
-FROM workouts
-WHERE state = 'done'
-  AND (origin <> 'health_connect' OR NOT EXISTS (
-    SELECT FROM workouts AS other
-    WHERE other.user_id = workouts.user_id
-      AND other.date BETWEEN workouts.date - 1 AND workouts.date + 1
-      AND other.state = 'done'
-      AND (other.origin <> 'health_connect'
-           OR (other.kcal_burned, workouts.id COLLATE "C") > (workouts.kcal_burned, other.id))
+-- The SQL form of `listCountedWorkouts`. It visits a user's finished workouts in order of
+-- precedence, and skips each import that overlaps a workout that is already counted.
+CREATE FUNCTION list_counted_workouts(member_id uuid, start_date date, end_date date)
+RETURNS SETOF workouts LANGUAGE plpgsql STABLE AS $$
+DECLARE
+  workout workouts;
+  workout_time tstzrange;
+  counted_time tstzmultirange := '{}';
+BEGIN
+  FOR workout IN
+    SELECT * FROM workouts
+    WHERE user_id = member_id AND state = 'done' AND date BETWEEN start_date - 1 AND end_date + 1
+    ORDER BY origin = 'health_connect', kcal_burned DESC, started_at, id
+  LOOP
+    IF workout.started_at IS NOT NULL THEN
       -- duration_min is rounded, so an overlap of up to 30 seconds is ignored.
-      AND other.started_at < workouts.started_at + make_interval(mins => workouts.duration_min, secs => -30)
-      AND workouts.started_at < other.started_at + make_interval(mins => other.duration_min, secs => -30)
-  ));
+      workout_time := tstzrange(
+        workout.started_at,
+        workout.started_at + make_interval(secs => greatest(workout.duration_min * 60 - 30, 1)));
+      CONTINUE WHEN workout.origin = 'health_connect' AND counted_time && workout_time;
+      counted_time := counted_time + multirange(workout_time);
+    END IF;
+    IF workout.date BETWEEN start_date AND end_date THEN
+      RETURN NEXT workout;
+    END IF;
+  END LOOP;
+END $$;

@@ -28,7 +28,11 @@ export function listCountedWorkouts<Item extends Workout>(
     finishedWorkouts,
     workout => workout.origin === 'health_connect',
   );
-  for (const workout of orderBy(importedWorkouts, ['kcalBurned'], ['desc'])) {
+  for (const workout of orderBy(
+    importedWorkouts,
+    ['kcalBurned', 'startedAt'],
+    ['desc', 'asc'],
+  )) {
     if (!countedWorkouts.some(counted => isOverlapping(counted, workout))) {
       countedWorkouts.push(workout);
     }

@@ -29,7 +29,8 @@ export class AuthGuard implements CanActivate {
     }
     const request = context.switchToHttp().getRequest<AuthenticatedRequest>();
     const token = request.headers.authorization?.match(/^Bearer (\S+)$/i)?.[1];
-    const session = token && (await this.sessionsService.findSession(token));
+    const session =
+      token && (await this.sessionsService.authenticateToken(token));
     if (!session) {
       // A changed epoch tells the phone that a restore lost its session, so it keeps its records.
       context
@@ -39,7 +40,7 @@ export class AuthGuard implements CanActivate {
       throw new ApiException(
         HttpStatus.UNAUTHORIZED,
         'unauthorized',
-        'the bearer token is missing, unknown or revoked',
+        'the bearer token is missing, unknown, expired or revoked',
       );
     }
     request.userId = session.userId;

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { startTestServer } from '../../test/testServer.ts';
+import { JobsService } from '../jobs/jobs.service.ts';
 import { SignInService } from './signIn.service.ts';
 
 const server = await startTestServer();
@@ -142,6 +143,36 @@ describe('sessions', () => {
     await user.api.delete('/auth/sessions/current');
 
     expect((await user.api.get('/me')).status).toBe(401);
+  });
+
+  it('refuses a token that has been unused for over 180 days', async () => {
+    const user = await server.createUser();
+
+    server.clock.advanceBy({ days: 181 });
+
+    expect((await user.api.get('/me')).status).toBe(401);
+  });
+
+  it('postpones the expiry of a token that is used', async () => {
+    const user = await server.createUser();
+    server.clock.advanceBy({ days: 179 });
+    await user.api.get('/me');
+
+    server.clock.advanceBy({ days: 179 });
+
+    expect((await user.api.get('/me')).status).toBe(200);
+  });
+
+  it('deletes expired sessions only', async () => {
+    await server.createUser();
+    server.clock.advanceBy({ years: 2 });
+    const { userId } = await server.createUser();
+
+    await server.app.get(JobsService).runDueJobs();
+
+    expect(await server.database.query('SELECT user_id FROM sessions')).toEqual(
+      [{ userId }],
+    );
   });
 
   it('revokes every session of the user except the current one', async () => {

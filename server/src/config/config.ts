@@ -9,6 +9,8 @@ export const configSchema = databaseConfigSchema.extend({
   PUBLIC_URL: z.url({ protocol: /^https?$/ }),
   SMTP_URL: z.url({ protocol: /^smtps?$/ }),
   MAIL_FROM: z.string().includes('@'),
+  /** The data controller's legal name and postal address, for the privacy page. */
+  OPERATOR: z.string().optional(),
   INFERENCE_URL: z.url({ protocol: /^https?$/ }).endsWith('/v1'),
   INFERENCE_MODEL: z.string(),
   INFERENCE_API_KEY: z.string().optional(),
@@ -20,9 +22,7 @@ export const configSchema = databaseConfigSchema.extend({
   TRUSTED_PROXIES: z.string().optional(),
   /** Per route and instance, for one user or, on a public route, one client address. */
   REQUESTS_PER_MINUTE: z.coerce.number().int().min(1).default(6000),
-  LOG_LEVEL: z
-    .enum(['debug', 'info', 'warn', 'error', 'silent'])
-    .default('info'),
+  LOG_LEVEL: z.enum(['info', 'warn', 'silent']).default('info'),
   ANDROID_PACKAGE: z.string().default('eu.sorrel.app'),
   /** Comma-separated SHA-256 fingerprints of the signing certificates. Enables passkeys. */
   ANDROID_CERTIFICATE_SHA256: z

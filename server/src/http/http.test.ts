@@ -1,5 +1,6 @@
 import { MAX_SYNC_BODY_BYTES } from '@sorrel/domain';
 import { expect, it } from 'vitest';
+import { createGroup, createPost } from '../../test/groups.ts';
 import { startTestServer } from '../../test/testServer.ts';
 
 const logLines = [];
@@ -56,6 +57,30 @@ it('marks only public routes as public in the OpenAPI document', async () => {
   expect([paths['/health'].get.security, paths['/sync'].post.security]).toEqual(
     [[], undefined],
   );
+});
+
+it('forbids caching a reply', async () => {
+  const user = await server.createUser();
+
+  expect((await user.api.get('/me')).get('Cache-Control')).toBe('no-store');
+});
+
+it('logs a report without the reported text', async () => {
+  const { path, owner, member } = await createGroup(server);
+  const postPath = await createPost(member, path, 'Buy my pills');
+
+  await owner.api.post(`${postPath}/reports`).send({ reason: 'spam' });
+
+  expect(logLines.join()).toContain('reported as spam');
+  expect(logLines.join()).not.toContain('pills');
+});
+
+it('logs the id of a deleted account', async () => {
+  const user = await server.createUser();
+
+  await user.api.delete('/me');
+
+  expect(logLines.join()).toContain(`account ${user.userId} deleted`);
 });
 
 it('logs a request without its token, query or body', async () => {

@@ -1,7 +1,7 @@
 import { SCAN_TIMEOUT_MS } from '@sorrel/domain';
 import { noop } from 'es-toolkit';
 import supertest from 'supertest';
-import { expect, it, onTestFinished, vi } from 'vitest';
+import { beforeEach, expect, it, onTestFinished, vi } from 'vitest';
 import { startServerProcess } from '../../dev/serverProcess.ts';
 import {
   getRemainingScanCount,
@@ -24,6 +24,9 @@ vi.setConfig({ testTimeout: 120_000 });
 const server = await startTestServer();
 const { DATABASE_URL } = server.config;
 const unresponsiveAddress = await startTcpServer(noop);
+
+// The processes use the system clock, by which a session from the fixed test date may have expired.
+beforeEach(() => server.clock.setNow(new Date().toISOString()));
 
 async function startInstance(port = '0') {
   const instance = await startServerProcess(

@@ -2,6 +2,7 @@ import { execFileSync } from 'node:child_process';
 import { buildWaterLog } from '@sorrel/domain/test';
 import { expect, it, vi } from 'vitest';
 import { SignInService } from '../../src/auth/signIn.service.ts';
+import { WAIT_OPTIONS } from '../scans.ts';
 import { startTestPhone } from '../testPhone.ts';
 import { startTestServer } from '../testServer.ts';
 
@@ -39,7 +40,7 @@ async function restoreAndSignIn(backup, email) {
 
   restoreBackup(backup);
   await phone.syncNow();
-  await vi.waitUntil(() => phone.getUser() === null);
+  await vi.waitUntil(() => phone.getUser() === null, WAIT_OPTIONS);
 
   const session = await signInService.createSession(email);
   await phone.sessionManager.signIn(session);

@@ -11,10 +11,7 @@ const IDLE_TIMEOUT_MS = 30_000;
 
 function startDownload(response: Response, fileName: string): Writable {
   // A client that stops reading would otherwise hold a database connection indefinitely.
-  return response
-    .attachment(fileName)
-    .set('Cache-Control', 'no-store')
-    .setTimeout(IDLE_TIMEOUT_MS);
+  return response.attachment(fileName).setTimeout(IDLE_TIMEOUT_MS);
 }
 
 @Controller('me/export')

@@ -22,7 +22,7 @@ const FULLY_EXPORTED_TABLES = [
 export const JSON_SECTIONS: JsonSection[] = [
   {
     key: 'sessions',
-    sql: 'SELECT id, created_at FROM sessions WHERE user_id = $1',
+    sql: 'SELECT id, created_at, last_used_at FROM sessions WHERE user_id = $1',
   },
   {
     key: 'passkeys',

@@ -24,6 +24,7 @@ export class PagesController {
   getPrivacyPage(): string {
     return renderPage('privacy', {
       ...PRIVACY_NOTICE,
+      operator: this.config.OPERATOR,
       contact: this.config.MAIL_FROM,
     });
   }

@@ -2,7 +2,9 @@ import { PRIVACY_NOTICE } from '@sorrel/domain';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { startTestServer } from '../../../test/testServer.ts';
 
-const server = await startTestServer();
+const server = await startTestServer({
+  environment: { OPERATOR: 'Leaf & Stem GmbH, Berlin' },
+});
 
 function submitForm(fields) {
   return server.api.post('/delete-account').type('form').send(fields);
@@ -16,6 +18,12 @@ async function requestCode(email) {
 it('serves the privacy notice without a session', async () => {
   expect((await server.api.get('/privacy')).text).toContain(
     PRIVACY_NOTICE.summary,
+  );
+});
+
+it('names the operator in the privacy notice', async () => {
+  expect((await server.api.get('/privacy')).text).toContain(
+    'Leaf &amp; Stem GmbH, Berlin',
   );
 });
 

@@ -68,7 +68,8 @@ export class ChallengesRepository {
     return this.database.query(
       `WITH scores AS MATERIALIZED (
          SELECT challenge_id, participants.user_id, CASE challenges.type
-           WHEN 'workouts' THEN (SELECT count(*) FROM counted_workouts WHERE ${IS_COUNTED_LOG})
+           WHEN 'workouts' THEN (
+             SELECT count(*) FROM list_counted_workouts(participants.user_id, start_date, least(end_date, today)))
            WHEN 'log_days' THEN (SELECT count(DISTINCT date) FROM diary_entries WHERE ${IS_COUNTED_LOG})
            WHEN 'water_days' THEN (
              SELECT count(*) FROM (

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { HttpStatus, Injectable } from '@nestjs/common';
+import { HttpStatus, Injectable, Logger } from '@nestjs/common';
 import type { PostRequest, ReactionType, ReportReason } from '@sorrel/domain';
 import { Clock } from '../../clock/clock.ts';
 import { ApiException } from '../../http/apiException.ts';
@@ -28,6 +28,7 @@ function createItemNotFoundException(itemId: string): ApiException {
 /** Writes to the feed: posts, reactions and reports. */
 @Injectable()
 export class FeedActionsService {
+  private readonly logger = new Logger(FeedActionsService.name);
   constructor(
     private readonly feedRepository: FeedRepository,
     private readonly progressService: ProgressService,
@@ -98,13 +99,13 @@ export class FeedActionsService {
   }
 
   /** Stores the text that the author wrote, and no health figure. */
-  reportItem(
+  async reportItem(
     userId: string,
     groupId: string,
     itemId: string,
     reason: ReportReason,
   ): Promise<void> {
-    return this.accessService.runAsMember(userId, groupId, async access => {
+    await this.accessService.runAsMember(userId, groupId, async access => {
       const content = await this.getVisibleContent(access, itemId);
       const text =
         content.progress?.type === 'workout'
@@ -120,6 +121,9 @@ export class FeedActionsService {
         at: this.clock.getNow(),
       });
     });
+    this.logger.warn(
+      `feed item ${itemId} in group ${groupId} reported as ${reason}`,
+    );
   }
 
   private async getVisibleContent(

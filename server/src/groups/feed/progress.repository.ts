@@ -47,11 +47,10 @@ export class ProgressRepository {
 
   listWorkouts(ranges: MemberRange[]): Promise<WorkoutRow[]> {
     return this.database.query(
-      `SELECT user_id, id, date, title, duration_min,
+      `SELECT ranges.user_id, id, date, title, duration_min,
               coalesce(started_at + make_interval(mins => duration_min),
                        (date + time '12:00') AT TIME ZONE 'UTC') AS finished_at
-       FROM ${RANGES_TABLE} JOIN counted_workouts USING (user_id)
-       WHERE date BETWEEN start_date AND end_date`,
+       FROM ${RANGES_TABLE}, list_counted_workouts(ranges.user_id, start_date, end_date)`,
       buildRangeParameters(ranges),
     );
   }

@@ -106,6 +106,19 @@ describe('workouts', () => {
     },
   );
 
+  it('lists an import that overlaps only an uncounted import', async () => {
+    const imports = [
+      { startedAt: '2027-01-08T07:30:00Z', kcalBurned: 380 },
+      { startedAt: '2027-01-08T08:00:00Z', kcalBurned: 200 },
+    ].map(fields =>
+      buildWorkoutRecord({ ...fields, origin: 'health_connect' }),
+    );
+
+    await member.storeRecords([workout, ...imports]);
+
+    expect(await listProgress()).toHaveLength(2);
+  });
+
   it('follows an edit and keeps its reactions', async () => {
     await member.storeRecords([workout]);
     const [item] = await listFeedItems(owner, path);

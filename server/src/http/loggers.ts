@@ -1,6 +1,8 @@
+import type { LoggerService } from '@nestjs/common';
+import { noop, pick } from 'es-toolkit';
 import type { Request, Response } from 'express';
 import pg from 'pg';
-import type { DestinationStream, LevelWithSilent } from 'pino';
+import { type DestinationStream, type LevelWithSilent, pino } from 'pino';
 import { type HttpLogger, pinoHttp } from 'pino-http';
 
 function serializeError(error: Error): object {
@@ -26,6 +28,9 @@ export function createRequestLogger(
     {
       level,
       wrapSerializers: false,
+      // For a 5xx, pino-http adds an error with its own stack. ErrorFilter logs the real one.
+      customErrorObject: (_request, _response, _error, fields) =>
+        pick(fields, ['res', 'responseTime']),
       serializers: {
         req: (request: Request) => ({ id: request.id, method: request.method }),
         res: (response: Response) => ({
@@ -37,4 +42,18 @@ export function createRequestLogger(
     },
     destination,
   );
+}
+
+/** Writes the warnings and errors of Nest's `Logger` in the request log's format. */
+export function createServiceLogger(
+  level: LevelWithSilent,
+  destination: DestinationStream,
+): LoggerService {
+  const logger = pino({ level }, destination);
+  return {
+    log: noop,
+    warn: (message, context) => logger.warn({ context }, String(message)),
+    error: (message, stack, context) =>
+      logger.error({ context, stack }, String(message)),
+  };
 }
