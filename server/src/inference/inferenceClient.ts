@@ -36,7 +36,7 @@ const completionSchema = z.object({
 });
 
 /** The message never quotes a prompt or a reply, so it is safe to log. */
-export class InferenceError extends Error {
+class InferenceError extends Error {
   override name = 'InferenceError';
 }
 

@@ -26,6 +26,40 @@ type Props = {
 
 const SMALL_WINDOW_HEIGHT = 720;
 
+function Hero({ title, message }: Pick<Props, 'title' | 'message'>): ReactNode {
+  const hasLogo = useWindowDimensions().height >= SMALL_WINDOW_HEIGHT;
+  return (
+    <>
+      <DarkCardTheme>
+        <Column
+          align="center"
+          justify="center"
+          gap={6}
+          style={[styles.slate, styles.hero]}
+        >
+          {hasLogo && <Logo size={68} color={darkCardColors.primary} />}
+          <AppText role="heading" variant="title" align="center">
+            {title}
+          </AppText>
+          <AppText color="textMuted" align="center" style={styles.message}>
+            {message}
+          </AppText>
+        </Column>
+      </DarkCardTheme>
+      <Svg
+        aria-hidden
+        width="100%"
+        height={32}
+        viewBox="0 0 1 1"
+        preserveAspectRatio="none"
+        style={styles.diagonal}
+      >
+        <Polygon points="0,0 1,0 1,1" fill={darkCardColors.background} />
+      </Svg>
+    </>
+  );
+}
+
 /** A slate header with a diagonal edge, scrolling content, and a footer that is always visible. */
 export function PaywallLayout({
   title,
@@ -36,7 +70,6 @@ export function PaywallLayout({
 }: Props): ReactNode {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  const hasLogo = useWindowDimensions().height >= SMALL_WINDOW_HEIGHT;
 
   return (
     <Column
@@ -57,32 +90,7 @@ export function PaywallLayout({
         </View>
       </DarkCardTheme>
       <ScrollView contentContainerStyle={styles.scrollContent}>
-        <DarkCardTheme>
-          <Column
-            align="center"
-            justify="center"
-            gap={6}
-            style={[styles.slate, styles.hero]}
-          >
-            {hasLogo && <Logo size={68} color={darkCardColors.primary} />}
-            <AppText role="heading" variant="title" align="center">
-              {title}
-            </AppText>
-            <AppText color="textMuted" align="center" style={styles.message}>
-              {message}
-            </AppText>
-          </Column>
-        </DarkCardTheme>
-        <Svg
-          aria-hidden
-          width="100%"
-          height={32}
-          viewBox="0 0 1 1"
-          preserveAspectRatio="none"
-          style={styles.diagonal}
-        >
-          <Polygon points="0,0 1,0 1,1" fill={darkCardColors.background} />
-        </Svg>
+        <Hero title={title} message={message} />
         <View style={styles.content}>{children}</View>
       </ScrollView>
       <View style={styles.footer}>{footer}</View>

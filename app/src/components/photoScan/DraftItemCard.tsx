@@ -33,19 +33,59 @@ type Props = {
 const AMOUNT_FIELD_BASE_WIDTH = 56;
 const DIGIT_WIDTH = 10;
 
+function ItemText({ item }: Pick<Props, 'item'>): ReactNode {
+  const { formatQuantity } = useFormat();
+  const { name, confidence } = item;
+  const nutrients = calculateDraftNutrients(item);
+  return (
+    <Column flex={1} gap={1}>
+      <Row isWrapping gap={0}>
+        <AppText variant="label" numberOfLines={3} style={styles.name}>
+          {name}
+        </AppText>
+        {confidence !== null && <ConfidenceBadge confidence={confidence} />}
+      </Row>
+      <MacroLine
+        nutrients={nutrients}
+        prefix={formatQuantity('energy', nutrients.kcal)}
+      />
+    </Column>
+  );
+}
+
+function AmountField({
+  item,
+  amountInput: { value, onChangeText },
+}: Pick<Props, 'item' | 'amountInput'>): ReactNode {
+  const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
+  const digitCount = Math.max(3, value.length);
+  return (
+    <TextField
+      {...NUMBER_INPUT_PROPS}
+      value={value}
+      onChangeText={onChangeText}
+      maxLength={7}
+      unitLabel={t(`common.units.${item.unit}`)}
+      label={t('photoScan.review.amountOf', { name: item.name })}
+      isLabelHidden
+      containerStyle={{
+        width: (AMOUNT_FIELD_BASE_WIDTH + digitCount * DIGIT_WIDTH) * fontScale,
+      }}
+      style={styles.amount}
+    />
+  );
+}
+
 export function DraftItemCard({
   item,
-  amountInput: { error, ...inputProps },
+  amountInput,
   onChange,
   onEdit,
 }: Props): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { formatQuantity } = useFormat();
-  const { fontScale } = useWindowDimensions();
-  const { name, confidence } = item;
-  const nutrients = calculateDraftNutrients(item);
-  const digitCount = Math.max(3, inputProps.value.length);
+  const { confidence } = item;
   const isLow = confidence !== null && getConfidenceLevel(confidence) === 'low';
 
   return (
@@ -68,36 +108,11 @@ export function DraftItemCard({
             food={item.food ?? item}
             backgroundColor={isLow ? 'warningContainer' : undefined}
           />
-          <Column flex={1} gap={1}>
-            <Row isWrapping gap={0}>
-              <AppText variant="label" numberOfLines={3} style={styles.name}>
-                {name}
-              </AppText>
-              {confidence !== null && (
-                <ConfidenceBadge confidence={confidence} />
-              )}
-            </Row>
-            <MacroLine
-              nutrients={nutrients}
-              prefix={formatQuantity('energy', nutrients.kcal)}
-            />
-          </Column>
+          <ItemText item={item} />
         </Touchable>
-        <TextField
-          {...NUMBER_INPUT_PROPS}
-          {...inputProps}
-          maxLength={7}
-          unitLabel={t(`common.units.${item.unit}`)}
-          label={t('photoScan.review.amountOf', { name })}
-          isLabelHidden
-          containerStyle={{
-            width:
-              (AMOUNT_FIELD_BASE_WIDTH + digitCount * DIGIT_WIDTH) * fontScale,
-          }}
-          style={styles.amount}
-        />
+        <AmountField item={item} amountInput={amountInput} />
       </Row>
-      <FieldError message={error} />
+      <FieldError message={amountInput.error} />
       {isLow && (
         <>
           <AppText variant="small" color="warning">

@@ -7,16 +7,20 @@ import {
   setDraftNutrients,
   swapDraftFood,
 } from '@sorrel/domain';
+import type { TFunction } from 'i18next';
 import { useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { useFormat } from '../../context/FormatContext';
+import { type Formatter, useFormat } from '../../context/FormatContext';
+import {
+  createNumberField,
+  type NumberField,
+} from '../../helpers/numberField.helper';
 import {
   createNutrientFields,
   type NutrientTexts,
 } from '../../helpers/nutrientFields.helper';
-import { useNumberFields } from '../useNumberFields';
 
 type FormValues = { name: string; amount: string; nutrients: NutrientTexts };
 
@@ -28,52 +32,67 @@ export type DraftItemForm = {
   swapFood: (candidate: DraftCandidate) => void;
 };
 
+type ItemFields = {
+  amountField: NumberField;
+  nutrientFields: ReturnType<typeof createNutrientFields>;
+  defaultValues: FormValues;
+  schema: z.ZodType<DraftItem, FormValues>;
+};
+
+function createItemFields(
+  item: DraftItem,
+  formatter: Formatter,
+  t: TFunction,
+): ItemFields {
+  const { amount, per100, unit } = item;
+  const amountField = createNumberField(
+    { quantity: unit, range: AMOUNT_RANGE, initialValue: amount },
+    formatter,
+    t,
+  );
+  const nutrientFields = createNutrientFields(
+    { amount, initialValues: calculateDetailedNutrients(per100, amount) },
+    formatter,
+    t,
+  );
+  return {
+    amountField,
+    nutrientFields,
+    defaultValues: {
+      name: item.name,
+      amount: amountField.initialText,
+      nutrients: nutrientFields.initialTexts,
+    },
+    schema: z
+      .object({
+        name: z.string().trim().min(1, t('common.validation.name')),
+        amount: amountField.schema,
+        nutrients: nutrientFields.schema,
+      })
+      .transform(({ name, nutrients }) => ({
+        ...setDraftNutrients(item, nutrients),
+        name,
+      })),
+  };
+}
+
 /** A form whose nutrient fields follow the amount and the food. */
 export function useDraftItemForm(initialItem: DraftItem): DraftItemForm {
   const { t } = useTranslation();
   const formatter = useFormat();
   const [baseItem, setBaseItem] = useState(initialItem);
-  const { amountField } = useNumberFields({
-    amountField: {
-      quantity: baseItem.unit,
-      range: AMOUNT_RANGE,
-      initialValue: initialItem.amount,
-    },
-  });
-  const createFields = ({
-    per100,
-    amount,
-  }: DraftItem): ReturnType<typeof createNutrientFields> =>
-    createNutrientFields(
-      { amount, initialValues: calculateDetailedNutrients(per100, amount) },
-      formatter,
-      t,
-    );
-  const nutrientFields = createFields(baseItem);
+  const { amountField, nutrientFields, defaultValues, schema } =
+    createItemFields(baseItem, formatter, t);
 
   const form = useForm({
-    defaultValues: {
-      name: initialItem.name,
-      amount: amountField.initialText,
-      nutrients: nutrientFields.initialTexts,
-    },
-    resolver: zodResolver(
-      z
-        .object({
-          name: z.string().trim().min(1, t('common.validation.name')),
-          amount: amountField.schema,
-          nutrients: nutrientFields.schema,
-        })
-        .transform(({ name, nutrients }) => ({
-          ...setDraftNutrients(baseItem, nutrients),
-          name,
-        })),
-    ),
+    defaultValues,
+    resolver: zodResolver(schema),
   });
 
   function fillNutrientFields(item: DraftItem): void {
+    const { nutrients } = createItemFields(item, formatter, t).defaultValues;
     setBaseItem(item);
-    form.setValue('nutrients', createFields(item).initialTexts, {
+    form.setValue('nutrients', nutrients, {
       shouldDirty: true,
     });
     form.clearErrors('nutrients');
