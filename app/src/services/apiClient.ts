@@ -17,7 +17,7 @@ type Authorization = {
 const REQUEST_TIMEOUT_MS = 20_000;
 
 /** `code` is the server's error code, or `offline` when the server itself did not answer. */
-export class ApiRequestError extends Error {
+class ApiRequestError extends Error {
   constructor(
     readonly code: string,
     message: string,

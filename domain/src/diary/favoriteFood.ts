@@ -3,5 +3,3 @@ import { foodSchema } from '../foods/food.ts';
 
 /** Its id is the food's id. It holds a copy so that a new phone shows it offline. */
 export const favoriteFoodSchema = z.object({ food: foodSchema });
-
-export type FavoriteFood = z.infer<typeof favoriteFoodSchema>;

@@ -19,7 +19,7 @@ export const DEFAULT_SHARE_FLAGS: ShareFlags = {
   streak: false,
 };
 
-export const groupNameSchema = createTextSchema(MAX_GROUP_NAME_LENGTH).min(1);
+const groupNameSchema = createTextSchema(MAX_GROUP_NAME_LENGTH).min(1);
 
 const groupMemberSchema = z.object({
   userId: z.uuid(),
