@@ -15,7 +15,7 @@ import { FakeSharing } from './FakeSharing';
 
 export type StandIns = Pick<
   AppDependencies,
-  'haptics' | 'subscribeToResume'
+  'haptics' | 'setColorScheme' | 'subscribeToResume'
 > & {
   barcodeScanner: FakeBarcodeScanner;
   billing: FakeBillingClient;
@@ -33,6 +33,7 @@ export type StandIns = Pick<
 export function createStandIns(timeZone: string): StandIns {
   const clock = new AdjustableClock(createSystemClock(() => timeZone));
   return {
+    setColorScheme: noop,
     subscribeToResume,
     barcodeScanner: new FakeBarcodeScanner(),
     billing: new FakeBillingClient(),

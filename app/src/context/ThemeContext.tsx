@@ -3,8 +3,9 @@ import {
   type PropsWithChildren,
   type ReactNode,
   useContext,
+  useEffect,
 } from 'react';
-import { useColorScheme } from 'react-native';
+import { StyleSheet, useColorScheme, View } from 'react-native';
 import {
   type Colors,
   darkCardColors,
@@ -30,16 +31,24 @@ const DARK_CARD_THEME: Theme = { colors: darkCardColors, isDark: true };
 const ThemeContext = createContext(LIGHT_THEME);
 
 export function ThemeProvider({ children }: PropsWithChildren): ReactNode {
-  const [preference] = useSetting(
-    useAppRuntime().deviceSettings,
-    THEME_PREFERENCE,
-  );
+  const { dependencies, deviceSettings } = useAppRuntime();
+  const [preference] = useSetting(deviceSettings, THEME_PREFERENCE);
   const systemScheme = useColorScheme();
   const scheme = preference === 'system' ? systemScheme : preference;
+  const theme = scheme === 'dark' ? DARK_THEME : LIGHT_THEME;
 
+  useEffect(() => {
+    dependencies.setColorScheme(
+      preference === 'system' ? 'unspecified' : preference,
+    );
+  }, [dependencies, preference]);
+
+  // The background covers the launch screen, which would show during screen transitions.
   return (
-    <ThemeContext value={scheme === 'dark' ? DARK_THEME : LIGHT_THEME}>
-      {children}
+    <ThemeContext value={theme}>
+      <View style={[styles.root, { backgroundColor: theme.colors.background }]}>
+        {children}
+      </View>
     </ThemeContext>
   );
 }
@@ -57,3 +66,7 @@ export function LightTheme({ children }: PropsWithChildren): ReactNode {
 export function useTheme(): Theme {
   return useContext(ThemeContext);
 }
+
+const styles = StyleSheet.create({
+  root: { flex: 1 },
+});

@@ -1,7 +1,8 @@
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import {
   Camera,
+  type CameraRef,
   useCameraDevice,
   VisionCamera,
 } from 'react-native-vision-camera';
@@ -36,32 +37,40 @@ function CameraView({
   onError,
   onTorchAvailable,
 }: BarcodeCameraProps): ReactNode {
-  const device = useCameraDevice('back');
+  const cameraRef = useRef<CameraRef>(null);
   const [isRunning, setIsRunning] = useState(false);
-  const hasTorch = device?.hasTorch ?? false;
+  const hasTorch = useCameraDevice('back')?.hasTorch ?? false;
   const output = useBarcodeScannerOutput({
     barcodeFormats: DETECTED_FORMATS,
     onBarcodeScanned(barcodes) {
-      if (barcodes.length > 0) {
+      // Frames keep arriving while the camera stops.
+      if (isActive && barcodes.length > 0) {
         onScan(barcodes.map(convertBarcode));
       }
     },
-    onError,
+    onError: error => console.warn('analyzing a camera frame failed', error),
   });
 
   useEffect(() => onTorchAvailable(hasTorch), [hasTorch, onTorchAvailable]);
 
-  if (!device) {
-    return null;
-  }
-  // Setting the torch mode of a camera that is not running is an error.
-  const torchMode = isTorchOn ? 'on' : 'off';
+  // A second tap or a stop cancels a torch request, which the `torchMode` prop would report as a camera failure.
+  useEffect(() => {
+    if (hasTorch && isRunning) {
+      cameraRef.current?.controller
+        ?.setTorchMode(isTorchOn ? 'on' : 'off')
+        .catch(error => console.warn('setTorchMode failed', error));
+    }
+  }, [hasTorch, isRunning, isTorchOn]);
+
   return (
     <Camera
-      device={device}
+      ref={cameraRef}
+      // Given a position, the session reports a missing camera through `onError`.
+      device="back"
       outputs={[output]}
       isActive={isActive}
-      torchMode={hasTorch && isRunning ? torchMode : undefined}
+      // The default surface supports neither screen transitions nor views above it.
+      implementationMode="compatible"
       onStarted={() => setIsRunning(true)}
       onStopped={() => setIsRunning(false)}
       onError={onError}
@@ -70,8 +79,14 @@ function CameraView({
   );
 }
 
+function hasPermission(): boolean {
+  return VisionCamera.cameraPermissionStatus === 'authorized';
+}
+
 export const visionCameraScanner: BarcodeScanner = {
-  hasPermission: () => VisionCamera.cameraPermissionStatus === 'authorized',
-  requestPermission: () => VisionCamera.requestCameraPermission(),
+  hasPermission,
+  // Requesting a granted permission still pauses and resumes the app.
+  requestPermission: async () =>
+    hasPermission() || VisionCamera.requestCameraPermission(),
   CameraView,
 };

@@ -1,4 +1,5 @@
 import axios from 'axios';
+import { Appearance } from 'react-native';
 import Config from 'react-native-config';
 import { trigger } from 'react-native-haptic-feedback';
 import { getLocales, getTimeZone } from 'react-native-localize';
@@ -26,6 +27,7 @@ export function createNativeDependencies(): AppDependencies {
     httpAdapter: axios.getAdapter('xhr'),
     getLocale: () => getLocales()[0]?.languageTag ?? 'en-GB',
     openDatabase: openSqliteDatabase,
+    setColorScheme: Appearance.setColorScheme,
     subscribeToResume,
     barcodeScanner: visionCameraScanner,
     billing: createBillingClient(),

@@ -1,4 +1,5 @@
 import type { AxiosAdapter } from 'axios';
+import type { ColorSchemeName } from 'react-native';
 import type { BarcodeScanner } from './barcodeScanner.type';
 import type { BillingClient } from './billing.type';
 import type {
@@ -24,6 +25,8 @@ export type AppDependencies = {
   getLocale: () => string;
   /** Returns the same connection for the same name. */
   openDatabase: (name: string) => Promise<SqlDatabase>;
+  /** Sets the theme of what Android draws: the navigation bar and the text selection menu. */
+  setColorScheme: (scheme: ColorSchemeName) => void;
   subscribeToResume: Subscribe;
   barcodeScanner: BarcodeScanner;
   billing: BillingClient;

@@ -3,16 +3,18 @@ import { useTranslation } from 'react-i18next';
 import {
   Pressable,
   StyleSheet,
-  TextInput,
+  type TextInput,
   type TextInputProps,
   useWindowDimensions,
 } from 'react-native';
+import { KeyboardController } from 'react-native-keyboard-controller';
 import { RADII } from '../../constants/layout';
 import { FONT_FAMILIES } from '../../constants/typography';
 import { useTheme } from '../../context/ThemeContext';
 import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
 import { Column, Row } from '../layout/Stack';
+import { AppTextInput } from './AppTextInput';
 import { FieldError } from './FieldError';
 
 type Props = Pick<TextInputProps, 'autoFocus' | 'onSubmitEditing'> & {
@@ -40,6 +42,15 @@ export function Stepper({
   const { fontScale } = useWindowDimensions();
   const inputRef = useRef<TextInput>(null);
 
+  function showKeyboard(): void {
+    // The back gesture hides the keyboard but keeps the focus, and `focus` then does nothing.
+    if (inputRef.current?.isFocused()) {
+      KeyboardController.setFocusTo('current');
+    } else {
+      inputRef.current?.focus();
+    }
+  }
+
   return (
     <Column gap={5}>
       <Row gap={10}>
@@ -53,7 +64,7 @@ export function Stepper({
         <Pressable
           accessible={false}
           tabIndex={-1}
-          onPress={() => inputRef.current?.focus()}
+          onPress={showKeyboard}
           style={[
             styles.field,
             {
@@ -62,7 +73,7 @@ export function Stepper({
             },
           ]}
         >
-          <TextInput
+          <AppTextInput
             {...inputProps}
             ref={inputRef}
             aria-label={label}
@@ -70,13 +81,9 @@ export function Stepper({
             inputMode="decimal"
             maxLength={8}
             selectTextOnFocus
-            cursorColor={colors.primary}
             style={[
               styles.input,
-              {
-                color: colors.text,
-                width: (text.length + 1) * DIGIT_WIDTH * fontScale,
-              },
+              { width: (text.length + 1) * DIGIT_WIDTH * fontScale },
             ]}
           />
           <AppText color="textMuted" numberOfLines={2} style={styles.unit}>
@@ -109,11 +116,9 @@ const styles = StyleSheet.create({
   },
   input: {
     minHeight: 54,
-    padding: 0,
     fontFamily: FONT_FAMILIES.bold,
     fontSize: 22,
     textAlign: 'right',
-    includeFontPadding: false,
   },
   unit: { flexShrink: 1 },
 });

@@ -1,20 +1,14 @@
-import { type ReactNode, type Ref, useState } from 'react';
-import {
-  type StyleProp,
-  StyleSheet,
-  TextInput,
-  type TextInputProps,
-  type ViewStyle,
-} from 'react-native';
+import { type ReactNode, useState } from 'react';
+import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 import { RADII } from '../../constants/layout';
-import { FONT_FAMILIES } from '../../constants/typography';
 import { useTheme } from '../../context/ThemeContext';
 import { AppText } from '../AppText';
 import { Icon, type IconName } from '../Icon';
 import { Column, Row } from '../layout/Stack';
+import { AppTextInput, type AppTextInputProps } from './AppTextInput';
 import { FieldError } from './FieldError';
 
-export type TextFieldProps = TextInputProps & {
+export type TextFieldProps = AppTextInputProps & {
   label: string;
   /** Keeps the label for screen readers only. */
   isLabelHidden?: boolean;
@@ -23,7 +17,6 @@ export type TextFieldProps = TextInputProps & {
   unitLabel?: string;
   trailing?: ReactNode;
   containerStyle?: StyleProp<ViewStyle>;
-  ref?: Ref<TextInput>;
 };
 
 export function TextField({
@@ -65,10 +58,8 @@ export function TextField({
         ]}
       >
         {icon && <Icon name={icon} color="textMuted" />}
-        <TextInput
+        <AppTextInput
           aria-label={label}
-          placeholderTextColor={colors.textMuted}
-          cursorColor={colors.primary}
           {...inputProps}
           onFocus={event => {
             setIsFocused(true);
@@ -78,7 +69,7 @@ export function TextField({
             setIsFocused(false);
             onBlur?.(event);
           }}
-          style={[styles.input, { color: colors.text }, style]}
+          style={[styles.input, style]}
         />
         {unitLabel ? <AppText color="textMuted">{unitLabel}</AppText> : null}
         {trailing}
@@ -94,10 +85,7 @@ const styles = StyleSheet.create({
     flex: 1,
     minWidth: 0,
     minHeight: 48,
-    paddingHorizontal: 0,
     paddingVertical: 10,
-    fontFamily: FONT_FAMILIES.regular,
     fontSize: 16,
-    includeFontPadding: false,
   },
 });

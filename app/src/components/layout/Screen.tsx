@@ -2,7 +2,6 @@ import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
 import { type ReactNode, useContext } from 'react';
 import {
-  ScrollView,
   type ScrollViewProps,
   StatusBar,
   StyleSheet,
@@ -13,6 +12,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GAP, PAGE_PADDING } from '../../constants/layout';
 import { useTheme } from '../../context/ThemeContext';
 import { ToastHost } from '../overlays/ToastHost';
+import { FormScrollView } from './FormScrollView';
 
 type Props = {
   children: ReactNode;
@@ -48,6 +48,7 @@ export function Screen({
 
   return (
     <KeyboardAvoidingView
+      enabled={isFocused}
       behavior="padding"
       keyboardVerticalOffset={-bottomInset}
       style={[
@@ -69,8 +70,7 @@ export function Screen({
       {header}
       <View style={styles.fill}>
         {isScrollable ? (
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
+          <FormScrollView
             showsVerticalScrollIndicator={false}
             refreshControl={refreshControl}
             contentContainerStyle={[
@@ -79,7 +79,7 @@ export function Screen({
             ]}
           >
             {children}
-          </ScrollView>
+          </FormScrollView>
         ) : (
           children
         )}

@@ -1,53 +1,68 @@
-import { type ReactNode, useRef, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import ReanimatedSwipeable, {
-  type SwipeableMethods,
-} from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
 import { useTheme } from '../../context/ThemeContext';
 import { Icon } from '../Icon';
 
 type Props = { onDelete: () => void; children: ReactNode };
 
-const ACTION_WIDTH = 96;
+const DRAG_THRESHOLD = 12;
+const DELETE_DISTANCE = 96;
 
 /** A shortcut only: the row must also offer deletion without a gesture. */
 export function SwipeToDelete({ onDelete, children }: Props): ReactNode {
   const { colors } = useTheme();
-  const swipeableRef = useRef<SwipeableMethods>(null);
   const [isSwiping, setIsSwiping] = useState(false);
+  const offset = useSharedValue(0);
+  const slideStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: offset.get() }],
+  }));
 
-  function handleOpen(): void {
-    // The row stays mounted when the deletion fails or a list recycles it.
-    swipeableRef.current?.reset();
-    setIsSwiping(false);
-    onDelete();
-  }
+  const swipeGesture = Gesture.Pan()
+    .activeOffsetX(-DRAG_THRESHOLD)
+    .failOffsetY([-DRAG_THRESHOLD, DRAG_THRESHOLD])
+    .onStart(() => scheduleOnRN(setIsSwiping, true))
+    .onChange(event => offset.set(Math.min(0, event.translationX)))
+    // Android's back gesture from the right edge cancels the swipe.
+    .onEnd((event, isCompleted) => {
+      if (isCompleted && event.translationX < -DELETE_DISTANCE) {
+        scheduleOnRN(onDelete);
+      }
+      // The row stays mounted when the deletion fails.
+      offset.set(withTiming(0, {}, () => scheduleOnRN(setIsSwiping, false)));
+    });
 
   return (
-    <ReanimatedSwipeable
-      ref={swipeableRef}
-      overshootRight={false}
-      rightThreshold={ACTION_WIDTH * 0.75}
-      onSwipeableOpenStartDrag={() => setIsSwiping(true)}
-      onSwipeableClose={() => setIsSwiping(false)}
-      onSwipeableOpen={handleOpen}
-      childrenContainerStyle={{ backgroundColor: colors.surface }}
-      renderRightActions={() => (
-        <View style={[styles.action, { backgroundColor: colors.danger }]}>
-          <Icon name="trash-can-outline" color="onDanger" />
-        </View>
-      )}
-    >
-      <View style={isSwiping && styles.swipedContent}>{children}</View>
-    </ReanimatedSwipeable>
+    <GestureDetector gesture={swipeGesture}>
+      <View collapsable={false} style={isSwiping && styles.swipedRow}>
+        {isSwiping && (
+          <View style={[styles.action, { backgroundColor: colors.danger }]}>
+            <Icon name="trash-can-outline" color="onDanger" />
+          </View>
+        )}
+        <Animated.View
+          style={[{ backgroundColor: colors.surface }, slideStyle]}
+        >
+          {children}
+        </Animated.View>
+      </View>
+    </GestureDetector>
   );
 }
 
 const styles = StyleSheet.create({
+  swipedRow: { overflow: 'hidden', pointerEvents: 'box-only' },
   action: {
-    width: ACTION_WIDTH,
-    alignItems: 'center',
+    position: 'absolute',
+    inset: 0,
+    paddingRight: 28,
+    alignItems: 'flex-end',
     justifyContent: 'center',
   },
-  swipedContent: { pointerEvents: 'box-only' },
 });

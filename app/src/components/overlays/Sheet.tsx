@@ -1,6 +1,6 @@
 import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, {
@@ -15,6 +15,7 @@ import { GAP, PAGE_PADDING, RADII } from '../../constants/layout';
 import { useTheme } from '../../context/ThemeContext';
 import { useDiscardConfirmation } from '../../hooks/useLeaveGuard';
 import { AppText } from '../AppText';
+import { FormScrollView } from '../layout/FormScrollView';
 import { Touchable } from '../Touchable';
 import { Overlay } from './Overlay';
 import { ToastHost } from './ToastHost';
@@ -108,12 +109,9 @@ export function Sheet({
               )}
             </View>
           </GestureDetector>
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.content}
-          >
+          <FormScrollView contentContainerStyle={styles.content}>
             {children}
-          </ScrollView>
+          </FormScrollView>
           {footer ? <View style={styles.footer}>{footer}</View> : null}
         </Animated.View>
       </KeyboardAvoidingView>
