@@ -19,6 +19,7 @@ CREATE TABLE custom_foods (
   portions jsonb NOT NULL,
   picture text,
   corrected_food_id text,
+  is_per_serving boolean NOT NULL,
   PRIMARY KEY (user_id, id)
 );
 

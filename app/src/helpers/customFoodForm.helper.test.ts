@@ -2,6 +2,7 @@ import { METRIC_UNITS } from '@sorrel/domain';
 import { buildFood } from '@sorrel/domain/test';
 import { i18n } from '../config/i18n';
 import {
+  convertNutrientTexts,
   createCustomFoodSchema,
   getInitialFoodTexts,
 } from './customFoodForm.helper';
@@ -9,12 +10,10 @@ import { createQuantityFormatter } from './quantityFormat.helper';
 
 const t = i18n.t.bind(i18n);
 
+const formatter = createQuantityFormatter('en-GB', METRIC_UNITS, t);
+
 function parseTexts({ nutrients, ...overrides }, food) {
-  const context = {
-    food,
-    t,
-    formatter: createQuantityFormatter('en-GB', METRIC_UNITS, t),
-  };
+  const context = { food, t, formatter };
   const initialTexts = getInitialFoodTexts(context);
   const texts = {
     ...initialTexts,
@@ -27,7 +26,7 @@ function parseTexts({ nutrients, ...overrides }, food) {
 
 it('converts values per serving to per 100 g', () => {
   const { data } = parseTexts({
-    basis: 'perServing',
+    isPerServing: true,
     serving: '30',
     nutrients: { kcal: '120' },
   });
@@ -60,9 +59,42 @@ it('keeps the full precision of an untouched value', () => {
   ).toBe(45.4111);
 });
 
+describe('an edited food', () => {
+  const context = {
+    food: buildFood({ kcalPer100: 400, servingG: 30 }),
+    t,
+    formatter,
+  };
+  const texts = getInitialFoodTexts(context);
+
+  it('opens per serving when it was typed so', () => {
+    expect(getInitialFoodTexts(context, true).nutrients.kcal).toBe('120');
+  });
+
+  it.each([
+    [{ isPerServing: true }, '120'],
+    [{ energyUnit: 'kj' }, '1673.6'],
+  ])('has its energy converted by %j', (changes, expectedText) => {
+    expect(convertNutrientTexts(texts, changes, context).kcal).toBe(
+      expectedText,
+    );
+  });
+
+  it('keeps a typed value when the basis changes', () => {
+    const typedTexts = {
+      ...texts,
+      nutrients: { ...texts.nutrients, kcal: '125' },
+    };
+
+    expect(
+      convertNutrientTexts(typedTexts, { isPerServing: true }, context).kcal,
+    ).toBe('125');
+  });
+});
+
 it('limits the energy by the serving size', () => {
   const { error } = parseTexts({
-    basis: 'perServing',
+    isPerServing: true,
     serving: '30',
     nutrients: { kcal: '500' },
   });

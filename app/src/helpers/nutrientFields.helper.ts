@@ -24,7 +24,7 @@ type NutrientFieldOptions = {
   initialValues?: DetailedNutrients;
 };
 
-type NutrientFields = {
+export type NutrientFields = {
   initialTexts: NutrientTexts;
   schema: z.ZodType<DetailedNutrients, NutrientTexts>;
 };

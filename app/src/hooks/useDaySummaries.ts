@@ -8,9 +8,11 @@ import {
   type LocalDate,
   summarizeDay,
   type Targets,
+  type Units,
 } from '@sorrel/domain';
 import { groupBy } from 'es-toolkit';
 import { useCallback } from 'react';
+import { useFormat } from '../context/FormatContext';
 import type { UserStorage } from '../storage/openStorage';
 import { listTargetsHistory } from '../storage/targetsHistory';
 import { useStorageQuery } from './useRecords';
@@ -34,6 +36,7 @@ function getTargets(
 function createSummarizer(
   { database, records }: UserStorage,
   range: DateRange,
+  energyUnit?: Units['energy'],
 ): (date: LocalDate) => DatedSummary {
   const history = listTargetsHistory(database, range);
   const entriesByDate = groupBy(
@@ -52,6 +55,7 @@ function createSummarizer(
       getTargets(history, date),
       entriesByDate[date] ?? [],
       listCountedWorkoutsOn(date, workoutsByDate),
+      energyUnit,
     ),
   });
 }
@@ -71,11 +75,13 @@ export function useTargets(date: LocalDate): Targets {
 }
 
 export function useDaySummary(date: LocalDate): DatedSummary {
+  const energyUnit = useFormat().units.energy;
   return useStorageQuery(
     SUMMARY_RECORD_TYPES,
     useCallback(
-      storage => createSummarizer(storage, { start: date, end: date })(date),
-      [date],
+      storage =>
+        createSummarizer(storage, { start: date, end: date }, energyUnit)(date),
+      [date, energyUnit],
     ),
   );
 }

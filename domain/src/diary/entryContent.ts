@@ -8,6 +8,7 @@ import { derivePer100 } from '../nutrition/per100.ts';
 import { getRecipeFoodId, getRecipeId } from '../recipes/recipeFood.ts';
 import { type DiaryEntry, diaryEntrySchema } from './diaryEntry.ts';
 import { getTotalAmount, type MeasuredFood } from './foodAmount.ts';
+import { getEstimateId } from './foodKind.ts';
 
 /** What was eaten, without when. */
 export type EntryContent = Omit<
@@ -62,7 +63,7 @@ export function getEntryFoodId({
   foodId,
   recipeId,
 }: IdentifiedEntry): string {
-  return recipeId ? getRecipeFoodId(recipeId) : (foodId ?? id);
+  return recipeId ? getRecipeFoodId(recipeId) : (foodId ?? getEstimateId(id));
 }
 
 /** The food as it was when logged, or `null` for an entry without an amount. */

@@ -48,3 +48,14 @@ it('subtracts the eaten energy as it is displayed', () => {
       .remainingKcal,
   ).toBe(2136 - 101);
 });
+
+it('subtracts whole kJ when the energy is displayed in kJ', () => {
+  const { remainingKcal } = summarizeDay(
+    buildTargets(),
+    [buildDiaryEntry({ kcal: 105.4 })],
+    [],
+    'kj',
+  );
+
+  expect(remainingKcal * 4.184).toBeCloseTo(8937 - 441);
+});

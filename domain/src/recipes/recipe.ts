@@ -1,7 +1,11 @@
 import { sortBy } from 'es-toolkit';
 import { z } from 'zod';
 import { createUserFood } from '../customFoods/userFood.ts';
-import { type Food, foodDetailsSchema } from '../foods/food.ts';
+import {
+  type Food,
+  foodDetailsSchema,
+  foodSourceSchema,
+} from '../foods/food.ts';
 import { AMOUNT_RANGE, nutrientsPer100Schema } from '../nutrition/nutrients.ts';
 import {
   createRangeSchema,
@@ -19,6 +23,7 @@ export const MAX_STEP_LENGTH = 2000;
 
 const ingredientSchema = z.object({
   foodId: makeOptional(idSchema),
+  foodSource: makeOptional(foodSourceSchema),
   /** The name of an ingredient that was typed in. */
   customName: makeOptional(nameSchema),
   /** The name that the food of `foodId` had when it was added. */
@@ -57,20 +62,29 @@ export function createIngredient(food: Food, amount: number): Ingredient {
     ...food,
     ...(id === CUSTOM_INGREDIENT_ID
       ? { customName: name || null, name: null }
-      : { foodId: id, name: name || null }),
+      : { foodId: id, foodSource: food.source, name: name || null }),
     grams: amount,
   });
 }
 
 export function getIngredientFood(ingredient: Ingredient): Food {
-  const { foodId, customName, name, grams, unit, picture, ...per100 } =
-    ingredient;
+  const {
+    foodId,
+    foodSource,
+    customName,
+    name,
+    grams,
+    unit,
+    picture,
+    ...per100
+  } = ingredient;
   return {
     ...createUserFood(
       foodId ?? CUSTOM_INGREDIENT_ID,
       customName ?? name ?? '',
       per100,
     ),
+    source: foodSource ?? 'user',
     unit,
     picture,
   };

@@ -67,6 +67,14 @@ export function calculateRawWeightG(
   return sumBy(ingredients, ingredient => ingredient.grams);
 }
 
+function calculateWeightG({ cookedWeightG, ingredients }: Recipe): number {
+  return cookedWeightG ?? calculateRawWeightG(ingredients);
+}
+
+export function calculateServingWeightG(recipe: Recipe): number {
+  return calculateWeightG(recipe) / recipe.servings;
+}
+
 /** Cooking removes water, so a dish weighs at least as much as its macronutrients. */
 export function getCookedWeightRange(
   ingredients: readonly Ingredient[],
@@ -78,18 +86,19 @@ export function getCookedWeightRange(
 
 /** A recipe as a food, so that it is searched and logged like any other. */
 export function convertRecipeToFood(recipeId: string, recipe: Recipe): Food {
-  const weightG =
-    recipe.cookedWeightG ?? calculateRawWeightG(recipe.ingredients);
-  const servingG = weightG / recipe.servings;
+  const servingG = calculateServingWeightG(recipe);
   // A recipe without ingredients has no weight to divide by.
   const per100 = derivePer100(
     sumIngredients(recipe.ingredients),
-    Math.max(weightG, 1),
+    Math.max(calculateWeightG(recipe), 1),
   );
   return {
     ...createUserFood(getRecipeFoodId(recipeId), recipe.name, per100),
     sourceRef: recipeId,
-    servingG: servingG > 0 && servingG <= AMOUNT_RANGE.max ? servingG : null,
+    servingG:
+      recipe.ingredients.length > 0 && servingG <= AMOUNT_RANGE.max
+        ? servingG
+        : null,
     picture: selectFoodPicture(recipe.name, 'panOfFood'),
   };
 }

@@ -1,10 +1,13 @@
 import { MACROS, unitsSchema } from '@sorrel/domain';
 import type { ReactNode } from 'react';
-import { useController, useFormContext } from 'react-hook-form';
+import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { GAP } from '../../constants/layout';
-import type { CustomFoodTexts } from '../../helpers/customFoodForm.helper';
+import type {
+  CustomFoodTexts,
+  LabelBasis,
+} from '../../helpers/customFoodForm.helper';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
 import { FormNumberField } from '../forms/FormTextField';
@@ -12,33 +15,33 @@ import { SegmentedControl } from '../forms/SegmentedControl';
 import { Column, Row } from '../layout/Stack';
 import { NutrientFields } from '../nutrition/NutrientFields';
 
+type Props = { onChangeBasis: (changes: Partial<LabelBasis>) => void };
+
 const FOOD_UNITS = ['g', 'ml'] as const;
 const BASIS_CHOICES = ['g', 'ml', 'serving'] as const;
 
-/** The fields that copy a product's nutrition label. */
-export function LabelFields(): ReactNode {
+function BasisFields({ onChangeBasis }: Props): ReactNode {
   const { t } = useTranslation();
   const { control } = useFormContext<CustomFoodTexts>();
-  const { field: unit } = useController({ control, name: 'unit' });
-  const { field: basis } = useController({ control, name: 'basis' });
-  const { field: energyUnit } = useController({ control, name: 'energyUnit' });
-  const isPerServing = basis.value === 'perServing';
-
-  function selectBasis(choice: (typeof BASIS_CHOICES)[number]): void {
-    basis.onChange(choice === 'serving' ? 'perServing' : 'per100');
-    if (choice !== 'serving') {
-      unit.onChange(choice);
-    }
-  }
+  const [unit, isPerServing] = useWatch({
+    control,
+    name: ['unit', 'isPerServing'],
+  });
 
   return (
-    <Card style={styles.card}>
+    <>
       <SegmentedControl
         label={t('customFoods.basis')}
         values={BASIS_CHOICES}
-        selectedValue={isPerServing ? 'serving' : unit.value}
+        selectedValue={isPerServing ? 'serving' : unit}
         getLabel={choice => t(`customFoods.bases.${choice}`)}
-        onSelect={selectBasis}
+        onSelect={choice =>
+          onChangeBasis(
+            choice === 'serving'
+              ? { isPerServing: true }
+              : { isPerServing: false, unit: choice },
+          )
+        }
       />
       <Row align="flex-start">
         <Column flex={1}>
@@ -50,33 +53,47 @@ export function LabelFields(): ReactNode {
                 ? 'customFoods.serving'
                 : 'customFoods.optionalServing',
             )}
-            unitLabel={t(`common.units.${unit.value}`)}
+            unitLabel={t(`common.units.${unit}`)}
           />
         </Column>
         {isPerServing && (
           <SegmentedControl
             label={t('customFoods.servingUnit')}
             values={FOOD_UNITS}
-            selectedValue={unit.value}
+            selectedValue={unit}
             getLabel={value => t(`common.units.${value}`)}
-            onSelect={unit.onChange}
+            onSelect={value => onChangeBasis({ unit: value })}
             style={styles.unitControl}
           />
         )}
       </Row>
+    </>
+  );
+}
+
+/** The fields that copy a product's nutrition label. */
+export function LabelFields({ onChangeBasis }: Props): ReactNode {
+  const { t } = useTranslation();
+  const energyUnit = useWatch<CustomFoodTexts, 'energyUnit'>({
+    name: 'energyUnit',
+  });
+
+  return (
+    <Card style={styles.card}>
+      <BasisFields onChangeBasis={onChangeBasis} />
       <Row align="flex-start">
         <Column flex={1}>
           <NutrientFields
             names={['kcal']}
-            unitLabel={t(`common.units.${energyUnit.value}`)}
+            unitLabel={t(`common.units.${energyUnit}`)}
           />
         </Column>
         <SegmentedControl
           label={t('customFoods.energyUnit')}
           values={unitsSchema.shape.energy.options}
-          selectedValue={energyUnit.value}
+          selectedValue={energyUnit}
           getLabel={value => t(`common.units.${value}`)}
-          onSelect={energyUnit.onChange}
+          onSelect={value => onChangeBasis({ energyUnit: value })}
           style={styles.unitControl}
         />
       </Row>

@@ -32,14 +32,14 @@ export function MealOptions({ date, meal, entries }: Props): ReactNode {
     navigation.navigate('RecipeEditor', { ingredients });
   }
 
-  const items: MenuItem[] = [
+  const items = compact<MenuItem | false>([
     {
       label: t('diary.copy.meal'),
       description: t('diary.copy.mealDescription'),
       icon: 'content-copy',
       onPress: () => setOpenSheet('copy'),
     },
-    {
+    loggedFoods.length > 0 && {
       label: t('diary.saveAsRecipe'),
       description: t('diary.saveAsRecipeHelp', {
         count: entries.length - loggedFoods.length,
@@ -53,7 +53,7 @@ export function MealOptions({ date, meal, entries }: Props): ReactNode {
       isDestructive: true,
       onPress: () => deleteEntries(entries, mealName),
     },
-  ];
+  ]);
 
   return (
     <>

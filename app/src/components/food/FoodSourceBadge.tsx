@@ -1,4 +1,4 @@
-import { type Food, getRecipeId } from '@sorrel/domain';
+import { type Food, getFoodKind } from '@sorrel/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '../Badge';
@@ -9,6 +9,7 @@ const SOURCE_TONES = {
   product: 'neutral',
   user: 'warning',
   recipe: 'warning',
+  estimate: 'neutral',
 } as const;
 
 export function FoodSourceBadge({
@@ -17,7 +18,7 @@ export function FoodSourceBadge({
   food: Pick<Food, 'id' | 'source'>;
 }): ReactNode {
   const { t } = useTranslation();
-  const source = getRecipeId(food.id) ? 'recipe' : food.source;
+  const source = getFoodKind(food);
   return (
     <Badge label={t(`portion.sources.${source}`)} tone={SOURCE_TONES[source]} />
   );

@@ -44,6 +44,8 @@ export function TypedMeal({ matches, target, onAdded }: Props): ReactNode {
         })),
       )
     ) {
+      // The query is deferred, so the button would otherwise remain for a second tap.
+      setRows([]);
       onAdded(
         rows
           .filter(row => !row.amount)

@@ -18,6 +18,7 @@ import { ListCard } from '../layout/ListCard';
 import { ListRow } from '../layout/ListRow';
 import { NutrientsFormSheet } from '../nutrition/NutrientsFormSheet';
 import { AmountSheet } from './AmountSheet';
+import { ConfidenceRow } from './ConfidenceRow';
 import { EditValuesRow } from './EditValuesRow';
 import { DayRow, MealRow } from './LogTargetRows';
 import { MoreNutrientsRow } from './MoreNutrientsRow';
@@ -80,6 +81,9 @@ function MeasuredEntrySheet({
       <ListCard>
         <MealRow meal={meal} onSelect={setMeal} />
         <DayRow date={date} onSelect={setDate} />
+        {entry.aiConfidence !== null && (
+          <ConfidenceRow confidence={entry.aiConfidence} />
+        )}
         <MoreNutrientsRow food={food} amount={displayedAmount} />
         <EditValuesRow
           food={food}

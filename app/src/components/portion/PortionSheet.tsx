@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import {
   createEntryContent,
   type FoodAmount,
-  getRecipeId,
+  getFoodKind,
   type MeasuredFood,
 } from '@sorrel/domain';
 import { type ReactNode, useState } from 'react';
@@ -23,8 +23,8 @@ type Props = {
   measuredFood: MeasuredFood;
   target: LogTarget;
   origin?: 'search' | 'barcode';
-  /** Runs after `onClose` when an entry was added. */
-  onAdded?: () => void;
+  /** Runs after `onClose` when an entry was added, with its meal and day. */
+  onAdded: (target: LogTarget) => void;
   onClose: () => void;
 };
 
@@ -40,6 +40,7 @@ export function PortionSheet({
   const navigation = useNavigation();
   const addEntry = useAddEntry();
   const { food } = measuredFood;
+  const foodKind = getFoodKind(food);
   const input = useAmountInput(measuredFood);
   const [meal, setMeal] = useState(target.meal);
   const [date, setDate] = useState(target.date);
@@ -49,7 +50,7 @@ export function PortionSheet({
       addEntry(createEntryContent({ food, amount }, origin), { date, meal })
     ) {
       onClose();
-      onAdded?.();
+      onAdded({ date, meal });
     }
   }
 
@@ -78,7 +79,7 @@ export function PortionSheet({
           amount={input.amount ?? measuredFood.amount}
         />
       </ListCard>
-      {getRecipeId(food.id) === null && (
+      {foodKind !== 'recipe' && (
         <Row>
           <Column flex={1}>
             {food.publisher && (
@@ -91,9 +92,7 @@ export function PortionSheet({
           </Column>
           <Button
             label={t(
-              food.source === 'user'
-                ? 'portion.editFood'
-                : 'portion.correctFood',
+              foodKind === 'user' ? 'portion.editFood' : 'portion.correctFood',
             )}
             variant="text"
             isCompact

@@ -2,7 +2,6 @@ import {
   calculateRawWeightG,
   getIngredientFood,
   type Ingredient,
-  MAX_INGREDIENT_COUNT,
 } from '@sorrel/domain';
 import { type ReactNode, useState } from 'react';
 import { useFieldArray, useFormContext } from 'react-hook-form';
@@ -12,16 +11,38 @@ import { useToast } from '../../context/ToastContext';
 import type { RecipeDraft } from '../../hooks/recipes/useRecipeForm';
 import { FormNumberField } from '../forms/FormTextField';
 import { ListCard } from '../layout/ListCard';
-import { ListRow } from '../layout/ListRow';
-import { SectionHeader } from '../layout/SectionHeader';
-import { Tile } from '../Picture';
-import { AddIngredientButton } from './AddIngredientButton';
+import { AddIngredientSheets } from './AddIngredientSheets';
 import { IngredientRow } from './IngredientRow';
 import { IngredientSheet } from './IngredientSheet';
+import { RecipeSectionHeader } from './RecipeSectionHeader';
+
+function CookedWeightField({
+  ingredients,
+}: {
+  ingredients: Ingredient[];
+}): ReactNode {
+  const { t } = useTranslation();
+  const { formatQuantity, getDisplay } = useFormat();
+  const { control, getValues } = useFormContext<RecipeDraft>();
+  const isVisible = ingredients.length > 0 || getValues('cookedWeight') !== '';
+
+  return (
+    isVisible && (
+      <FormNumberField
+        control={control}
+        name="cookedWeight"
+        label={t('recipes.cookedWeight')}
+        placeholder={t('recipes.rawWeight', {
+          amount: formatQuantity('g', calculateRawWeightG(ingredients)),
+        })}
+        unitLabel={getDisplay('g').unitLabel}
+      />
+    )
+  );
+}
 
 export function IngredientsEditor(): ReactNode {
   const { t } = useTranslation();
-  const { formatQuantity, getDisplay } = useFormat();
   const showToast = useToast();
   const { control } = useFormContext<RecipeDraft>();
   const { fields, append, insert, update, remove } = useFieldArray({
@@ -29,6 +50,7 @@ export function IngredientsEditor(): ReactNode {
     name: 'ingredients',
   });
   const [editedIndex, setEditedIndex] = useState(-1);
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
   const editedIngredient = fields[editedIndex];
   const closeSheet = (): void => setEditedIndex(-1);
 
@@ -46,36 +68,27 @@ export function IngredientsEditor(): ReactNode {
 
   return (
     <>
-      <SectionHeader title={t('recipes.ingredients.title')}>
-        <AddIngredientButton
-          isDisabled={fields.length >= MAX_INGREDIENT_COUNT}
-          onAdd={append}
-        />
-      </SectionHeader>
-      <ListCard>
-        {fields.length === 0 && (
-          <ListRow
-            leading={<Tile picture="carrot" />}
-            title={t('recipes.ingredients.emptyTitle')}
-            subtitle={t('recipes.ingredients.emptyMessage')}
-          />
-        )}
-        {fields.map((ingredient, index) => (
-          <IngredientRow
-            key={ingredient.id}
-            ingredient={ingredient}
-            onPress={() => setEditedIndex(index)}
-          />
-        ))}
-      </ListCard>
-      <FormNumberField
-        control={control}
-        name="cookedWeight"
-        label={t('recipes.cookedWeight')}
-        placeholder={t('recipes.rawWeight', {
-          amount: formatQuantity('g', calculateRawWeightG(fields)),
-        })}
-        unitLabel={getDisplay('g').unitLabel}
+      <RecipeSectionHeader
+        section="ingredients"
+        itemCount={fields.length}
+        onAdd={() => setIsPickerOpen(true)}
+      />
+      {fields.length > 0 && (
+        <ListCard>
+          {fields.map((ingredient, index) => (
+            <IngredientRow
+              key={ingredient.id}
+              ingredient={ingredient}
+              onPress={() => setEditedIndex(index)}
+            />
+          ))}
+        </ListCard>
+      )}
+      <CookedWeightField ingredients={fields} />
+      <AddIngredientSheets
+        isPickerOpen={isPickerOpen}
+        onClosePicker={() => setIsPickerOpen(false)}
+        onAdd={append}
       />
       {editedIngredient && (
         <IngredientSheet

@@ -13,7 +13,7 @@ export function ServingNutrientsCard(
     <NutrientsCard
       nutrients={calculateServingNutrients(recipe)}
       energyCaption={t('recipes.perServing', {
-        unit: getDisplay('energy').unitLabel,
+        energy: getDisplay('energy').unitLabel,
       })}
     />
   );

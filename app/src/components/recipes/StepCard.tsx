@@ -37,7 +37,8 @@ export function StepCard({ index, text, onPress }: Props): ReactNode {
       <Touchable
         aria-label={t('recipes.steps.move', { number: index + 1 })}
         onPressIn={startDrag}
-        onAccessibilityTap={onPress}
+        accessibilityActions={[{ name: 'activate' }]}
+        onAccessibilityAction={onPress}
         style={styles.handle}
       >
         <Icon name="drag-horizontal-variant" color="textMuted" />

@@ -1,4 +1,3 @@
-import { MAX_STEP_COUNT } from '@sorrel/domain';
 import { type ReactNode, useState } from 'react';
 import { useFieldArray } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -7,9 +6,7 @@ import ReorderableList from 'react-native-reorderable-list';
 import { GAP, PAGE_PADDING } from '../../constants/layout';
 import { useToast } from '../../context/ToastContext';
 import type { RecipeDraft } from '../../hooks/recipes/useRecipeForm';
-import { AppText } from '../AppText';
-import { Button } from '../Button';
-import { SectionHeader } from '../layout/SectionHeader';
+import { RecipeSectionHeader } from './RecipeSectionHeader';
 import { StepCard } from './StepCard';
 import { StepSheet } from './StepSheet';
 
@@ -67,21 +64,11 @@ export function StepsEditor({ header }: { header: ReactNode }): ReactNode {
         ListHeaderComponent={
           <View style={styles.header}>
             {header}
-            <SectionHeader title={t('recipes.steps.title')}>
-              <Button
-                label={t('common.add')}
-                accessibilityLabel={t('recipes.steps.add')}
-                variant="text"
-                isCompact
-                isDisabled={fields.length >= MAX_STEP_COUNT}
-                onPress={() => setEditedIndex(fields.length)}
-              />
-            </SectionHeader>
-            {fields.length === 0 && (
-              <AppText variant="small" color="textMuted">
-                {t('recipes.steps.empty')}
-              </AppText>
-            )}
+            <RecipeSectionHeader
+              section="steps"
+              itemCount={fields.length}
+              onAdd={() => setEditedIndex(fields.length)}
+            />
           </View>
         }
       />

@@ -1,5 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import {
+  AMOUNT_RANGE,
+  calculateServingWeightG,
   getCookedWeightRange,
   type Ingredient,
   listStepTexts,
@@ -52,7 +54,13 @@ export function useRecipeForm(
         ...fields,
         cookedWeightG: cookedWeight,
         steps: steps.map(({ text }, order) => ({ order, text })),
-      }));
+      }))
+      .refine(recipe => calculateServingWeightG(recipe) <= AMOUNT_RANGE.max, {
+        path: ['servings'],
+        message: t('recipes.servingTooHeavy', {
+          amount: formatter.formatQuantity('g', AMOUNT_RANGE.max),
+        }),
+      });
 
   return useForm<RecipeDraft, unknown, Recipe>({
     defaultValues: {

@@ -1,5 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { convertCustomFood, type Food, formatBarcode } from '@sorrel/domain';
+import {
+  convertCustomFood,
+  type Food,
+  formatBarcode,
+  getFoodKind,
+} from '@sorrel/domain';
 import { type ReactNode, useState } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -14,10 +19,12 @@ import { SectionHeader } from '../../components/layout/SectionHeader';
 import { Notice } from '../../components/states/Notice';
 import { useFormat } from '../../context/FormatContext';
 import {
+  convertNutrientTexts,
   createCustomFoodSchema,
   type CustomFoodTexts,
   type CustomFoodValues,
   getInitialFoodTexts,
+  type LabelBasis,
 } from '../../helpers/customFoodForm.helper';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useRecord } from '../../hooks/useRecords';
@@ -28,7 +35,7 @@ function getEditorMode(food?: Food): 'create' | 'edit' | 'correct' {
   if (!food) {
     return 'create';
   }
-  return food.source === 'user' ? 'edit' : 'correct';
+  return getFoodKind(food) === 'user' ? 'edit' : 'correct';
 }
 
 export function CustomFoodEditorScreen({
@@ -41,12 +48,12 @@ export function CustomFoodEditorScreen({
   const writeRecords = useWriteRecords();
   const mode = getEditorMode(food);
   const [id] = useState(() =>
-    food?.source === 'user' ? food.id : createUuid(),
+    food && mode === 'edit' ? food.id : createUuid(),
   );
   const storedFood = useRecord('custom_food', id);
   const form = useForm<CustomFoodTexts, unknown, CustomFoodValues>({
     defaultValues: {
-      ...getInitialFoodTexts(context),
+      ...getInitialFoodTexts(context, storedFood?.isPerServing),
       ...(name && { name }),
       ...(barcode && { barcode: formatBarcode(barcode) }),
     },
@@ -62,7 +69,8 @@ export function CustomFoodEditorScreen({
       correctedFoodId:
         (mode === 'correct' ? food?.id : storedFood?.correctedFoodId) ?? null,
     };
-    if (food && !isDirty) {
+    // Saving is also how a rejected food is sent again.
+    if (food && !isDirty && storedFood?.syncState !== 'conflict') {
       leaveScreen();
     } else if (writeRecords([{ type: 'custom_food', id, data }])) {
       const selectedFood = convertCustomFood(id, data);
@@ -75,6 +83,18 @@ export function CustomFoodEditorScreen({
       );
     }
   });
+
+  function changeBasis(changes: Partial<LabelBasis>): void {
+    const texts = form.getValues();
+    form.reset(
+      {
+        ...texts,
+        ...changes,
+        nutrients: convertNutrientTexts(texts, changes, context),
+      },
+      { keepDefaultValues: true },
+    );
+  }
 
   function deleteFood(): void {
     if (
@@ -104,7 +124,7 @@ export function CustomFoodEditorScreen({
       <FormProvider {...form}>
         <IdentityFields />
         <SectionHeader title={t('customFoods.nutrition')} />
-        <LabelFields />
+        <LabelFields onChangeBasis={changeBasis} />
         <PortionFields />
       </FormProvider>
       {mode === 'edit' && (

@@ -1,4 +1,9 @@
-import { buildDiaryEntry, buildFood, TEST_DATE } from '@sorrel/domain/test';
+import {
+  buildCustomFood,
+  buildDiaryEntry,
+  buildFood,
+  TEST_DATE,
+} from '@sorrel/domain/test';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { sortBy } from 'es-toolkit';
 import {
@@ -7,6 +12,7 @@ import {
   pressControl,
   renderApp,
 } from '../../../test/renderApp';
+import { buildSyncResponse } from '../../../test/syncBuilders';
 
 const oats = buildFood({ id: 'common:oats' });
 const egg = buildFood({
@@ -140,6 +146,75 @@ it('saves once when Quick add is submitted twice', async () => {
   await advanceClock();
 
   expect(app.listEntries()).toHaveLength(1);
+});
+
+it('shows the check mark of a food that Portion added to another meal', async () => {
+  await openLogFood();
+  await pressControl(/^Egg/);
+  await pressControl('Meal');
+  await pressControl('Lunch');
+
+  await pressControl('Add to lunch');
+
+  expect(screen.getByLabelText('Egg added. Edit')).toBeOnTheScreen();
+});
+
+describe('a custom food', () => {
+  async function openGranola(overrides, handlers) {
+    const data = buildCustomFood({
+      kcalPer100: 400,
+      servingG: 30,
+      ...overrides,
+    });
+    const app = await openLogFood({
+      records: [{ type: 'custom_food', id: 'c1', data }],
+      handlers,
+    });
+    await pressControl('My foods', 'radio');
+    await pressControl(/^Granola/);
+    await pressControl('Edit this food');
+    return app;
+  }
+
+  it('is edited per serving when it was typed so', async () => {
+    await openGranola({ isPerServing: true });
+
+    expect(screen.getByLabelText('Energy')).toHaveDisplayValue('120');
+  });
+
+  it('is sent again when it is saved after a rejection', async () => {
+    const { storage } = await openGranola(
+      {},
+      {
+        'POST /sync': ({ body: { cursor, changes } }) =>
+          buildSyncResponse({
+            cursor,
+            rejected: changes.map(change => ({ ...change, reason: 'invalid' })),
+          }),
+      },
+    );
+    expect(storage.records.getRecord('custom_food', 'c1').syncState).toBe(
+      'conflict',
+    );
+
+    await pressControl('Save');
+
+    expect(storage.records.getRecord('custom_food', 'c1').syncState).toBe(
+      'local',
+    );
+  });
+
+  it('keeps its values when only the basis changes', async () => {
+    const app = await openGranola();
+
+    await pressControl('per serving', 'tab');
+    await pressControl('Save');
+
+    expect(app.storage.records.getRecord('custom_food', 'c1')).toMatchObject({
+      kcalPer100: 400,
+      isPerServing: true,
+    });
+  });
 });
 
 it('lists a favorite', async () => {

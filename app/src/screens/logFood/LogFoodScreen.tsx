@@ -20,7 +20,7 @@ import { SearchResults } from '../../components/logFood/SearchResults';
 import { PortionSheet } from '../../components/portion/PortionSheet';
 import { useAddedEntries } from '../../hooks/diary/useAddedEntries';
 import { useLocalFoods } from '../../hooks/foods/useLocalFoods';
-import type { MainScreenProps } from '../../types/routes/main.type';
+import type { LogTarget, MainScreenProps } from '../../types/routes/main.type';
 
 export function LogFoodScreen({
   navigation,
@@ -60,6 +60,12 @@ export function LogFoodScreen({
         onSelect={selectFood}
       />
     );
+  }
+
+  // The screen follows the entry, so that its check mark and Undo are in view.
+  function handlePortionAdded(entryTarget: LogTarget): void {
+    navigation.setParams(entryTarget);
+    setText('');
   }
 
   const closeSheet = (): void => navigation.replaceParams(target);
@@ -113,7 +119,7 @@ export function LogFoodScreen({
           measuredFood={localFoods.measureFood(selectedFood, addedEntries)}
           target={target}
           origin={origin}
-          onAdded={() => setText('')}
+          onAdded={handlePortionAdded}
           onClose={closeSheet}
         />
       )}

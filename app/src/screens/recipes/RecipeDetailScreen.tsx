@@ -35,6 +35,9 @@ export function RecipeDetailScreen({
   }
 
   const food = convertRecipeToFood(recipeId, recipe);
+  const hasIngredients = recipe.ingredients.length > 0;
+  const openEditor = (): void =>
+    navigation.navigate('RecipeEditor', { recipeId });
 
   function deleteRecipe(): void {
     if (
@@ -58,16 +61,15 @@ export function RecipeDetailScreen({
           <IconButton
             icon="pencil-outline"
             label={t('recipes.edit')}
-            onPress={() => navigation.navigate('RecipeEditor', { recipeId })}
+            onPress={openEditor}
           />
         </ScreenHeader>
       }
       footer={
         <Button
-          label={t('recipes.log')}
+          label={t(hasIngredients ? 'recipes.log' : 'recipes.addIngredients')}
           icon="plus"
-          isDisabled={recipe.ingredients.length === 0}
-          onPress={() => setIsLogging(true)}
+          onPress={hasIngredients ? () => setIsLogging(true) : openEditor}
         />
       }
     >
@@ -76,7 +78,7 @@ export function RecipeDetailScreen({
         <PortionSheet
           measuredFood={{ food, amount: getDefaultAmount(food) }}
           target={target}
-          onAdded={() => navigation.popTo('LogFood', target)}
+          onAdded={entryTarget => navigation.popTo('LogFood', entryTarget)}
           onClose={() => setIsLogging(false)}
         />
       )}

@@ -1,19 +1,55 @@
 import { listStepTexts } from '@sorrel/domain';
 import { buildRecipe } from '@sorrel/domain/test';
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { fillField, pressControl, renderApp } from '../../../test/renderApp';
 
 const steps = ['Boil', 'Stir'].map((text, order) => ({ order, text }));
 
-async function openRecipe() {
+async function openRecipes(overrides) {
   const app = await renderApp({
-    records: [{ type: 'recipe', id: 'r1', data: buildRecipe({ steps }) }],
+    records: [
+      { type: 'recipe', id: 'r1', data: buildRecipe({ steps, ...overrides }) },
+    ],
   });
   await pressControl('Log food');
   await pressControl('Recipes');
-  await pressControl(/^Porridge/);
   return app.storage.records;
 }
+
+async function openRecipe() {
+  const records = await openRecipes();
+  await pressControl(/^Porridge/);
+  return records;
+}
+
+it('offers no + for a recipe without ingredients', async () => {
+  await openRecipes({ ingredients: [], cookedWeightG: 500 });
+
+  expect(screen.getByText('No ingredients yet')).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Add Porridge')).toBeNull();
+});
+
+it('refuses a serving above 5000 g', async () => {
+  const records = await openRecipe();
+  await pressControl('Edit recipe');
+
+  await fillField('Weight after cooking (optional)', '10002');
+  await pressControl('Save');
+
+  expect(
+    screen.getByText(/^A serving can weigh up to 5,000/),
+  ).toBeOnTheScreen();
+  expect(records.getRecord('recipe', 'r1').cookedWeightG).toBeNull();
+});
+
+it('opens the move buttons when a screen reader activates the drag handle', async () => {
+  await openRecipe();
+  await pressControl('Edit recipe');
+
+  fireEvent(screen.getByLabelText('Move step 2'), 'accessibilityAction');
+
+  expect(screen.getByLabelText('Move up')).toBeOnTheScreen();
+});
 
 it('logs a fraction of a serving', async () => {
   const records = await openRecipe();

@@ -39,14 +39,19 @@ export function RecipeEditorScreen({
   const { isDirty } = form.formState;
   const leaveScreen = useLeaveGuard(isDirty);
 
-  const saveRecipe = form.handleSubmit(data => {
-    if (storedRecipe && storedRecipe.syncState !== 'conflict' && !isDirty) {
-      leaveScreen();
-    } else if (writeRecords([{ type: 'recipe', id, data }])) {
-      showToast({ message: t('recipes.saved', { name: data.name }) });
-      leaveScreen();
-    }
-  });
+  const saveRecipe = form.handleSubmit(
+    data => {
+      if (storedRecipe && storedRecipe.syncState !== 'conflict' && !isDirty) {
+        leaveScreen();
+      } else if (writeRecords([{ type: 'recipe', id, data }])) {
+        showToast({ message: t('recipes.saved', { name: data.name }) });
+        leaveScreen();
+      }
+    },
+    // Unlike a text field, the servings control is not scrolled into view by its error.
+    ({ servings }) =>
+      servings?.message && showToast({ message: servings.message }),
+  );
 
   return (
     <Screen

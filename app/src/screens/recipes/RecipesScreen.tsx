@@ -1,21 +1,24 @@
+import { FlashList } from '@shopify/flash-list';
 import {
+  convertRecipeToFood,
   createEntryContent,
-  type Food,
   getDefaultAmount,
 } from '@sorrel/domain';
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { AddFoodButton } from '../../components/food/AddFoodButton';
-import { FoodList } from '../../components/food/FoodList';
-import { FoodRow } from '../../components/food/FoodRow';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
+import { RecipeCard } from '../../components/recipes/RecipeCard';
 import { EmptyState } from '../../components/states/EmptyState';
+import { PAGE_PADDING } from '../../constants/layout';
 import { sortByName } from '../../helpers/sortByName.helper';
 import { useAddedEntries } from '../../hooks/diary/useAddedEntries';
 import { useAddEntry } from '../../hooks/diary/useAddEntries';
-import { useFoodLibrary } from '../../hooks/foods/useFoodLibrary';
+import { useRecords } from '../../hooks/useRecords';
+import type { StoredRecord } from '../../storage/RecordStore';
 import type { MainScreenProps } from '../../types/routes/main.type';
 
 export function RecipesScreen({
@@ -24,7 +27,7 @@ export function RecipesScreen({
 }: MainScreenProps<'Recipes'>): ReactNode {
   const { t } = useTranslation();
   const target = route.params;
-  const { recipeFoods } = useFoodLibrary();
+  const recipes = useRecords('recipe');
   const addEntry = useAddEntry();
   const addedEntries = useAddedEntries(target.date);
   const createButton = (
@@ -36,30 +39,29 @@ export function RecipesScreen({
   );
   const header = <ScreenHeader title={t('logFood.methods.recipes')} />;
 
-  function renderRecipeRow(food: Food): ReactNode {
-    const amount = getDefaultAmount(food);
-    return (
-      <FoodRow
+  function renderRecipeCard(recipe: StoredRecord<'recipe'>): ReactElement {
+    const food = convertRecipeToFood(recipe.id, recipe);
+    const serving = { food, amount: getDefaultAmount(food) };
+    const addButton = (
+      <AddFoodButton
         food={food}
-        amount={amount}
+        entries={addedEntries}
+        onAdd={() => addEntry(createEntryContent(serving), target)}
+      />
+    );
+    return (
+      <RecipeCard
+        recipe={recipe}
+        food={food}
+        trailing={food.servingG !== null && addButton}
         onPress={() =>
-          navigation.navigate('RecipeDetail', {
-            recipeId: food.sourceRef,
-            target,
-          })
-        }
-        trailing={
-          <AddFoodButton
-            food={food}
-            entries={addedEntries}
-            onAdd={() => addEntry(createEntryContent({ food, amount }), target)}
-          />
+          navigation.navigate('RecipeDetail', { recipeId: recipe.id, target })
         }
       />
     );
   }
 
-  if (recipeFoods.length === 0) {
+  if (recipes.length === 0) {
     return (
       <Screen header={header}>
         <EmptyState
@@ -74,7 +76,18 @@ export function RecipesScreen({
   }
   return (
     <Screen header={header} isScrollable={false} footer={createButton}>
-      <FoodList foods={sortByName(recipeFoods)} renderFood={renderRecipeRow} />
+      <FlashList
+        data={sortByName(recipes)}
+        keyExtractor={recipe => recipe.id}
+        renderItem={({ item }) => renderRecipeCard(item)}
+        maintainVisibleContentPosition={{ disabled: true }}
+        showsVerticalScrollIndicator={false}
+        contentContainerStyle={styles.list}
+      />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  list: { paddingHorizontal: PAGE_PADDING, paddingTop: 4 },
+});

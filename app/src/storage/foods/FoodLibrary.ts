@@ -3,6 +3,7 @@ import {
   convertCustomFood,
   convertRecipeToFood,
   type Food,
+  getFoodKind,
   getLoggedFood,
   type IdentifiedEntry,
   type MeasuredFood,
@@ -21,6 +22,7 @@ type OwnRecords = {
 export class FoodLibrary {
   /** Sorted by name. */
   readonly customFoods: Food[];
+  /** Only recipes that have a serving to log. */
   readonly recipeFoods: Food[];
   /** Also maps the id of a corrected catalog food to its correction. */
   private readonly ownFoodsById = new Map<string, Food>();
@@ -37,9 +39,9 @@ export class FoodLibrary {
       return food;
     });
     this.customFoods = sortByName(foods);
-    this.recipeFoods = recipes.map(recipe =>
-      convertRecipeToFood(recipe.id, recipe),
-    );
+    this.recipeFoods = recipes
+      .map(recipe => convertRecipeToFood(recipe.id, recipe))
+      .filter(food => food.servingG !== null);
     for (const food of [...this.customFoods, ...this.recipeFoods]) {
       this.ownFoodsById.set(food.id, food);
     }
@@ -62,14 +64,16 @@ export class FoodLibrary {
 
   /** The current version of a stored copy, or `null` when the user has deleted that food. */
   findCurrentFood(copy: Food): Food | null {
-    return this.findFood(copy.id) ?? (copy.source === 'user' ? null : copy);
+    return (
+      this.findFood(copy.id) ?? (getFoodKind(copy) === 'user' ? null : copy)
+    );
   }
 
   /** What logging each entry again would add: its amount of the food as it is now. */
   listRepeatableFoods(entries: readonly IdentifiedEntry[]): MeasuredFood[] {
     const measuredFoods = entries.map(entry => {
       const logged = getLoggedFood(entry);
-      // An entry without a source, such as one from a photo, is the only copy of its food.
+      // Without a source, a missing food is not known to be deleted.
       const food =
         logged &&
         (this.findCurrentFood(logged.food) ??

@@ -15,60 +15,60 @@ import {
 } from '../nutrition/NutrientsFormSheet';
 import { IngredientSheet } from './IngredientSheet';
 
-type Props = { isDisabled: boolean; onAdd: (ingredient: Ingredient) => void };
+type Props = {
+  isPickerOpen: boolean;
+  onClosePicker: () => void;
+  onAdd: (ingredient: Ingredient) => void;
+};
 
 const INITIAL_AMOUNT = { count: 100, portion: null };
 
-export function AddIngredientButton({ isDisabled, onAdd }: Props): ReactNode {
+/** Asks for a food, from search or typed in, and then for its amount. */
+export function AddIngredientSheets({
+  isPickerOpen,
+  onClosePicker,
+  onAdd,
+}: Props): ReactNode {
   const { t } = useTranslation();
-  const [openSheet, setOpenSheet] = useState<'picker' | 'custom' | null>(null);
+  const [isFormOpen, setIsFormOpen] = useState(false);
   const [food, setFood] = useState<Food | null>(null);
-  const closeSheet = (): void => setOpenSheet(null);
 
-  function selectCustomFood(values: NamedNutrients): boolean {
-    setFood(
-      createUserFood(
-        CUSTOM_INGREDIENT_ID,
-        values.name ?? '',
-        derivePer100(values, 100),
-      ),
-    );
+  function openForm(): void {
+    onClosePicker();
+    setIsFormOpen(true);
+  }
+
+  function selectCustomFood({ name, ...nutrients }: NamedNutrients): boolean {
+    const per100 = derivePer100(nutrients, 100);
+    setFood(createUserFood(CUSTOM_INGREDIENT_ID, name ?? '', per100));
     return true;
   }
 
   return (
     <>
-      <Button
-        label={t('common.add')}
-        accessibilityLabel={t('recipes.ingredients.add')}
-        variant="text"
-        isCompact
-        isDisabled={isDisabled}
-        onPress={() => setOpenSheet('picker')}
-      />
-      {openSheet === 'picker' && (
+      {isPickerOpen && (
         <FoodPickerSheet
           title={t('recipes.ingredients.add')}
           onSelect={setFood}
-          onClose={closeSheet}
+          onClose={onClosePicker}
           footer={
             <Button
               label={t('recipes.ingredients.custom')}
               icon="pencil-outline"
               variant="tonal"
-              onPress={() => setOpenSheet('custom')}
+              onPress={openForm}
             />
           }
         />
       )}
-      {openSheet === 'custom' && (
+      {isFormOpen && (
         <NutrientsFormSheet
           title={t('recipes.ingredients.customTitle')}
           submitLabel={t('common.continue')}
           amount={100}
           isNameRequired
           onSubmit={selectCustomFood}
-          onClose={closeSheet}
+          onClose={() => setIsFormOpen(false)}
         />
       )}
       {food && (
