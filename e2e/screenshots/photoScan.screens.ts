@@ -34,13 +34,17 @@ test('photo scan result', async ({ page }) => {
   await pressControl(page, /^Chicken breast/);
   await captureScreen(page, 'scan-item');
 
+  await fillField(page, 'Amount', '4999.5');
+  await pressControl(page, 'Edit name and values');
   await fillField(page, 'Name', LONG_NAME);
-  await fillField(page, 'Fat', '400');
+  await fillField(page, 'Fat', '6000');
   await pressControl(page, 'Done');
   await captureScreen(page, 'scan-item-invalid');
 
-  await fillField(page, 'Amount', '4999.5');
+  await fillField(page, 'Fat', '400');
   await fillField(page, 'Energy', '12000');
+  await pressControl(page, 'Done');
+  await expect(page.getByRole('textbox', { name: 'Fat' })).toBeHidden();
   await pressControl(page, 'Done');
   await fillField(page, 'Amount of White rice', '0');
   await captureScreen(page, 'scan-result-extremes');

@@ -1,4 +1,3 @@
-import { uniqBy } from 'es-toolkit';
 import type { Food, Portion } from '../foods/food.ts';
 import {
   AMOUNT_RANGE,
@@ -38,17 +37,6 @@ export function listPortions({ portions, servingG }: Food): Portion[] {
   return servingG === null || isServingListed
     ? portions
     : [{ name: SERVING_PORTION_NAME, amount: servingG }, ...portions];
-}
-
-/** Adds the portions of `source` that `food` has no portion of the same name for. */
-export function addPortions(food: Food, source: Food): Food {
-  return {
-    ...food,
-    portions: uniqBy(
-      [...food.portions, ...listPortions(source)],
-      portion => portion.name,
-    ),
-  };
 }
 
 /** One usual portion, or 100 g or ml of a food that has none. */

@@ -1,13 +1,11 @@
 import { describe, expect, it } from 'vitest';
 import { buildFood, buildScanItem } from '../../test/builders.ts';
-import { calculateDetailedNutrients } from '../nutrition/per100.ts';
+import { getFoodKind } from '../diary/foodKind.ts';
 import {
-  calculateDraftNutrients,
   createAddedDraftItem,
   createDraftEntryContent,
   createDraftItem,
-  createFoodCandidate,
-  setDraftNutrients,
+  editDraftFood,
   swapDraftFood,
 } from './draftItem.ts';
 
@@ -20,37 +18,20 @@ const juice = buildFood({
   portions: [],
 });
 
-describe('edited nutrients', () => {
-  const editedRice = setDraftNutrients(rice, {
-    kcal: 333,
-    protein: 6,
-    carbs: 56,
-    fat: 9,
-  });
+it('turns a food with edited values into an estimate', () => {
+  const { food } = editDraftFood(rice, { ...rice.food, kcalPer100: 166 });
 
-  it('rescale with the amount', () => {
-    expect(calculateDraftNutrients({ ...editedRice, amount: 100 })).toEqual({
-      kcal: 166.5,
-      protein: 3,
-      carbs: 28,
-      fat: 4.5,
-    });
-  });
-
-  it('detach the item from its catalog food', () => {
-    expect(editedRice.food).toBeNull();
-  });
+  expect(getFoodKind(food)).toBe('estimate');
 });
 
-it('keeps the catalog food when the nutrients are unchanged', () => {
-  const nutrients = calculateDetailedNutrients(rice.per100, rice.amount);
+it('keeps the catalog food when only the name is edited', () => {
+  const { food } = editDraftFood(rice, { ...rice.food, name: 'Pilau rice' });
 
-  expect(setDraftNutrients(rice, nutrients)).toEqual(rice);
+  expect(food.id).toBe(rice.food.id);
 });
 
 describe('a swapped food', () => {
-  const candidate = createFoodCandidate(juice);
-  const swappedItem = swapDraftFood(rice, candidate);
+  const swappedItem = swapDraftFood(rice, juice);
 
   it('keeps the amount, in the unit of the new food', () => {
     expect(createDraftEntryContent(swappedItem)).toMatchObject({
@@ -61,7 +42,7 @@ describe('a swapped food', () => {
   });
 
   it('is listed once, after the earlier candidates', () => {
-    const { candidates } = swapDraftFood(swappedItem, candidate);
+    const { candidates } = swapDraftFood(swappedItem, juice);
 
     expect(candidates.map(({ name }) => name)).toEqual([
       'White rice',
@@ -78,9 +59,9 @@ describe('the diary entry', () => {
     });
   });
 
-  it('of an added food has the origin search and no confidence', () => {
+  it('of an added food has the origin search', () => {
     expect(
       createDraftEntryContent(createAddedDraftItem('i2', juice)),
-    ).toMatchObject({ origin: 'search', aiConfidence: null });
+    ).toMatchObject({ origin: 'search' });
   });
 });

@@ -1,115 +1,101 @@
-import { isEqual, pick, uniqBy } from 'es-toolkit';
-import type { EntryContent } from '../diary/entryContent.ts';
-import { getDefaultAmount, getTotalAmount } from '../diary/foodAmount.ts';
-import type { Food, FoodUnit } from '../foods/food.ts';
+import { isEqual, uniqBy } from 'es-toolkit';
+import { createUserFood } from '../customFoods/userFood.ts';
 import {
-  calculateNutrients,
-  type Nutrients,
-  nutrientsPer100Schema,
-} from '../nutrition/nutrients.ts';
+  createEntryContent,
+  type EntryContent,
+} from '../diary/entryContent.ts';
 import {
-  calculateDetailedNutrients,
-  derivePer100,
-  type DetailedNutrients,
-} from '../nutrition/per100.ts';
+  type FoodAmount,
+  getDefaultAmount,
+  getTotalAmount,
+} from '../diary/foodAmount.ts';
+import { getEstimateId } from '../diary/foodKind.ts';
+import type { Food } from '../foods/food.ts';
+import { calculateNutrients } from '../nutrition/nutrients.ts';
 import type { ScanCandidate, ScanItem } from './photoScan.ts';
 
-export type DraftCandidate = ScanCandidate & { unit: FoodUnit };
-
-/** An item of a scan's result while the user checks it. */
-export type DraftItem = DraftCandidate & {
-  id: string;
-  /** In `unit`. */
-  amount: number;
-  /** `null` for an item that the user added. */
-  confidence: number | null;
-  /** What the item can be swapped for, including what it was at first. */
-  candidates: DraftCandidate[];
+type DraftFood = Food & {
+  /** Set when `name` is the recognizer's: the name of the food that supplied the values. */
+  catalogName?: string;
 };
 
-export function createFoodCandidate(food: Food): DraftCandidate {
-  return {
-    name: food.name,
-    unit: food.unit,
-    per100: nutrientsPer100Schema.parse(food),
-    food: pick(food, ['id', 'name', 'source', 'picture']),
-  };
-}
+/** An item of a scan's result while the user checks it. */
+export type DraftItem = {
+  id: string;
+  food: DraftFood;
+  amount: FoodAmount;
+  /** `null` for an item that the user added. */
+  confidence: number | null;
+  /** What the food can be swapped for, including what it was at first. */
+  candidates: DraftFood[];
+};
 
-export function createDraftItem(
-  id: string,
-  { name, per100, food, grams, confidence, alternatives }: ScanItem,
-): DraftItem {
-  const candidate: DraftCandidate = { name, per100, food, unit: 'g' };
+export function createDraftItem(id: string, scanItem: ScanItem): DraftItem {
+  const convertCandidate = ({
+    name,
+    per100,
+    food,
+  }: ScanCandidate): DraftFood => ({
+    ...createUserFood(getEstimateId(id), name, per100),
+    ...food,
+    name,
+    catalogName: food?.name,
+  });
+  const food = convertCandidate(scanItem);
   return {
-    ...candidate,
     id,
-    amount: grams,
-    confidence,
-    candidates: [
-      candidate,
-      ...alternatives.map(alternative => ({ ...candidate, ...alternative })),
-    ],
+    food,
+    amount: { count: scanItem.grams, portion: null },
+    confidence: scanItem.confidence,
+    candidates: [food, ...scanItem.alternatives.map(convertCandidate)],
   };
 }
 
 export function createAddedDraftItem(id: string, food: Food): DraftItem {
-  const candidate = createFoodCandidate(food);
   return {
-    ...candidate,
     id,
-    amount: getTotalAmount(getDefaultAmount(food)),
+    food,
+    amount: getDefaultAmount(food),
     confidence: null,
-    candidates: [candidate],
+    candidates: [food],
   };
 }
 
-/** Keeps the amount, and the earlier candidates to swap back to. */
-export function swapDraftFood(
-  item: DraftItem,
-  candidate: DraftCandidate,
-): DraftItem {
-  const candidates = item.candidates.map(listed =>
-    listed.name === candidate.name ? candidate : listed,
+/** Keeps the g or ml, and the earlier candidates to swap back to. */
+export function swapDraftFood(item: DraftItem, food: Food): DraftItem {
+  const candidates = item.candidates.map(candidate =>
+    candidate.name === food.name ? food : candidate,
   );
   return {
     ...item,
-    ...candidate,
-    candidates: uniqBy([...candidates, candidate], ({ name }) => name),
+    food,
+    amount: { count: getTotalAmount(item.amount), portion: null },
+    candidates: uniqBy([...candidates, food], ({ name }) => name),
   };
 }
 
-/** Sets the totals for the item's amount. Changed values are no longer those of a catalog food. */
-export function setDraftNutrients(
-  item: DraftItem,
-  nutrients: DetailedNutrients,
-): DraftItem {
-  return isEqual(
-    nutrients,
-    calculateDetailedNutrients(item.per100, item.amount),
-  )
-    ? item
-    : { ...item, food: null, per100: derivePer100(nutrients, item.amount) };
-}
-
-export function calculateDraftNutrients({
-  per100,
-  amount,
-}: DraftItem): Nutrients {
-  return calculateNutrients(per100, amount);
+/** Applies an edited copy of the item's food. With other values it is no longer a catalog food. */
+export function editDraftFood(item: DraftItem, food: Food): DraftItem {
+  const hasSameValues = isEqual(
+    calculateNutrients(food, 100),
+    calculateNutrients(item.food, 100),
+  );
+  return {
+    ...item,
+    food: hasSameValues
+      ? food
+      : {
+          ...food,
+          id: getEstimateId(item.id),
+          source: 'user',
+          catalogName: undefined,
+        },
+  };
 }
 
 export function createDraftEntryContent(item: DraftItem): EntryContent {
-  return {
-    ...calculateDraftNutrients(item),
-    name: item.name,
-    grams: item.unit === 'g' ? item.amount : null,
-    ml: item.unit === 'ml' ? item.amount : null,
-    per100: item.per100,
-    foodId: item.food?.id,
-    foodSource: item.food?.source,
-    picture: item.food?.picture,
-    origin: item.confidence === null ? 'search' : 'photo',
-    aiConfidence: item.confidence,
-  };
+  const content = createEntryContent(item);
+  return item.confidence === null
+    ? content
+    : { ...content, origin: 'photo', aiConfidence: item.confidence };
 }

@@ -1,15 +1,11 @@
-import {
-  createFoodCandidate,
-  type DraftCandidate,
-  type DraftItem,
-} from '@sorrel/domain';
+import type { DraftItem, Food } from '@sorrel/domain';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FoodPickerSheet } from '../food/FoodPickerSheet';
 import { Chip } from '../forms/Chip';
 import { Row } from '../layout/Stack';
 
-type Props = { item: DraftItem; onSelect: (candidate: DraftCandidate) => void };
+type Props = { item: DraftItem; onSelect: (food: Food) => void };
 
 /** Swaps an item for one of its alternatives, or for any food from search. */
 export function CandidateChips({ item, onSelect }: Props): ReactNode {
@@ -22,20 +18,22 @@ export function CandidateChips({ item, onSelect }: Props): ReactNode {
         <Chip
           key={candidate.name}
           label={candidate.name}
-          isSelected={candidate.name === item.name}
+          isSelected={candidate.name === item.food.name}
           onPress={() => onSelect(candidate)}
         />
       ))}
       <Chip
         role="button"
         label={t('photoScan.review.other')}
-        accessibilityLabel={t('photoScan.review.otherFor', { name: item.name })}
+        accessibilityLabel={t('photoScan.review.otherFor', {
+          name: item.food.name,
+        })}
         onPress={() => setIsPickerOpen(true)}
       />
       {isPickerOpen && (
         <FoodPickerSheet
           title={t('photoScan.review.chooseFood')}
-          onSelect={food => onSelect(createFoodCandidate(food))}
+          onSelect={onSelect}
           onClose={() => setIsPickerOpen(false)}
         />
       )}

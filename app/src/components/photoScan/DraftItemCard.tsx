@@ -1,5 +1,5 @@
 import {
-  calculateDraftNutrients,
+  calculateMeasuredNutrients,
   type DraftItem,
   getConfidenceLevel,
   swapDraftFood,
@@ -10,7 +10,7 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 import { FONT_FAMILIES } from '../../constants/typography';
 import { useFormat } from '../../context/FormatContext';
 import { useTheme } from '../../context/ThemeContext';
-import type { AmountInput } from '../../hooks/photoScan/useDraftItems';
+import type { DraftAmountInput } from '../../hooks/photoScan/useDraftItems';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
 import { ConfidenceBadge } from '../food/ConfidenceBadge';
@@ -25,7 +25,7 @@ import { CandidateChips } from './CandidateChips';
 
 type Props = {
   item: DraftItem;
-  amountInput: AmountInput;
+  amountInput: DraftAmountInput;
   onChange: (item: DraftItem) => void;
   onEdit: () => void;
 };
@@ -35,8 +35,9 @@ const DIGIT_WIDTH = 10;
 
 function ItemText({ item }: Pick<Props, 'item'>): ReactNode {
   const { formatQuantity } = useFormat();
-  const { name, confidence } = item;
-  const nutrients = calculateDraftNutrients(item);
+  const { confidence } = item;
+  const { name } = item.food;
+  const nutrients = calculateMeasuredNutrients(item);
   return (
     <Column flex={1} gap={1}>
       <Row isWrapping gap={0}>
@@ -66,8 +67,8 @@ function AmountField({
       value={value}
       onChangeText={onChangeText}
       maxLength={7}
-      unitLabel={t(`common.units.${item.unit}`)}
-      label={t('photoScan.review.amountOf', { name: item.name })}
+      unitLabel={t(`common.units.${item.food.unit}`)}
+      label={t('photoScan.review.amountOf', { name: item.food.name })}
       isLabelHidden
       containerStyle={{
         width: (AMOUNT_FIELD_BASE_WIDTH + digitCount * DIGIT_WIDTH) * fontScale,
@@ -105,7 +106,7 @@ export function DraftItemCard({
           style={styles.summary}
         >
           <FoodTile
-            food={item.food ?? item}
+            food={item.food}
             backgroundColor={isLow ? 'warningContainer' : undefined}
           />
           <ItemText item={item} />

@@ -15,6 +15,11 @@ async function renderReview(items = [buildScanItem()]) {
   return { listEntries: () => storage.records.listRecords('diary_entry') };
 }
 
+async function submitValues() {
+  fireEvent(screen.getByLabelText('Energy'), 'submitEditing');
+  await advanceClock();
+}
+
 it('saves nothing before Confirm', async () => {
   const { listEntries } = await renderReview();
   await fillField('Amount of White rice', '150');
@@ -56,9 +61,11 @@ it('saves once for a double tap', async () => {
 it('saves an edited name, energy and macro', async () => {
   const { listEntries } = await renderReview();
   await pressControl(RICE_ROW);
+  await pressControl('Edit name and values');
   await fillField('Name', 'Pilau rice');
   await fillField('Energy', '333');
   await fillField('Fat', '9.5');
+  await submitValues();
   await pressControl('Done');
   await pressControl('Confirm 1 item');
 
@@ -70,10 +77,12 @@ it('saves an edited name, energy and macro', async () => {
 it('rescales a typed energy when the amount changes', async () => {
   await renderReview();
   await pressControl(RICE_ROW);
+  await pressControl('Edit name and values');
   await fillField('Energy', '300');
+  await submitValues();
   await fillField('Amount', '100');
 
-  expect(screen.getByLabelText('Energy')).toHaveDisplayValue('150');
+  expect(screen.getByText('150')).toBeOnTheScreen();
 });
 
 it('swaps a low-confidence item for an alternative', async () => {

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import {
-  calculateDraftNutrients,
+  calculateMeasuredNutrients,
   createDraftEntryContent,
   type DraftItem,
   sumNutrients,
@@ -45,12 +45,14 @@ function ConfirmFooter({ draft, invalidItem }: FooterProps): ReactNode {
   const isSavedRef = useRef(false);
   const count = draft.items.length;
   const leaveScreen = useLeaveGuard(count > 0);
-  const totals = sumNutrients(draft.items.map(calculateDraftNutrients));
+  const totals = sumNutrients(draft.items.map(calculateMeasuredNutrients));
 
   function confirmDraft(): void {
     if (invalidItem) {
       showToast({
-        message: t('photoScan.review.checkAmount', { name: invalidItem.name }),
+        message: t('photoScan.review.checkAmount', {
+          name: invalidItem.food.name,
+        }),
       });
       return;
     }

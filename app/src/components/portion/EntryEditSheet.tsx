@@ -1,5 +1,4 @@
 import {
-  addPortions,
   calculateEntryValues,
   type FoodAmount,
   getLoggedFood,
@@ -11,7 +10,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEditEntries } from '../../hooks/diary/useEditEntries';
 import { useAmountInput } from '../../hooks/foods/useAmountInput';
-import { useFoodLibrary } from '../../hooks/foods/useFoodLibrary';
+
 import type { StoredRecord } from '../../storage/RecordStore';
 import { IconButton } from '../IconButton';
 import { ListCard } from '../layout/ListCard';
@@ -36,12 +35,7 @@ function MeasuredEntrySheet({
   const [food, setFood] = useState(loggedFood.food);
   const [meal, setMeal] = useState(entry.meal);
   const [date, setDate] = useState(entry.date);
-  const currentFood = useFoodLibrary().findFood(food.id);
-  const input = useAmountInput({
-    food:
-      currentFood?.unit === food.unit ? addPortions(food, currentFood) : food,
-    amount: loggedFood.amount,
-  });
+  const input = useAmountInput(loggedFood);
   const isFoodEdited = !isEqual(food, loggedFood.food);
   const displayedAmount = input.amount ?? loggedFood.amount;
 

@@ -14,6 +14,8 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../context/FormatContext';
 import { formatRangeMessage } from '../../helpers/numberField.helper';
 
+import { useFoodLibrary } from './useFoodLibrary';
+
 export type AmountInput = {
   text: string;
   portion: Portion | null;
@@ -37,6 +39,10 @@ export function useAmountInput({
 }: MeasuredFood): AmountInput {
   const { t } = useTranslation();
   const formatter = useFormat();
+  // The copy of a food in an entry, an ingredient or a scan lacks its portions.
+  const currentFood = useFoodLibrary().findFood(food.id);
+  const currentPortions =
+    currentFood?.unit === food.unit ? listPortions(currentFood) : [];
   // The text of a count is rounded, so the count itself is kept until the user types.
   const createState = ({
     count,
@@ -95,7 +101,11 @@ export function useAmountInput({
     text,
     portion,
     portions: uniqBy(
-      compact([...listPortions(food), initialAmount.portion]),
+      compact([
+        ...listPortions(food),
+        initialAmount.portion,
+        ...currentPortions,
+      ]),
       ({ name }) => name,
     ),
     amount,

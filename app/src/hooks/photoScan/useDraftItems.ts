@@ -1,4 +1,4 @@
-import { AMOUNT_RANGE, type DraftItem } from '@sorrel/domain';
+import { AMOUNT_RANGE, type DraftItem, getTotalAmount } from '@sorrel/domain';
 import { omit } from 'es-toolkit';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,7 +7,7 @@ import { useToast } from '../../context/ToastContext';
 import { createNumberField } from '../../helpers/numberField.helper';
 import type { SetScanDraft } from './useScanDraft';
 
-export type AmountInput = {
+export type DraftAmountInput = {
   value: string;
   error: string | undefined;
   onChangeText: (text: string) => void;
@@ -16,7 +16,7 @@ export type AmountInput = {
 export type DraftItems = {
   items: DraftItem[];
   /** The input applies each valid text at once, so that the figures follow the typing. */
-  getAmountInput: (item: DraftItem) => AmountInput;
+  getAmountInput: (item: DraftItem) => DraftAmountInput;
   addItem: (item: DraftItem) => void;
   replaceItem: (item: DraftItem) => void;
   /** Offers Undo in a toast. */
@@ -61,7 +61,11 @@ export function useDraftItems(
     items,
     getAmountInput(item) {
       const { initialText, schema } = createNumberField(
-        { quantity: item.unit, range: AMOUNT_RANGE, initialValue: item.amount },
+        {
+          quantity: item.food.unit,
+          range: AMOUNT_RANGE,
+          initialValue: getTotalAmount(item.amount),
+        },
         formatter,
         t,
       );
@@ -71,10 +75,10 @@ export function useDraftItems(
         error: schema.safeParse(value).error?.issues[0]?.message,
         onChangeText(text) {
           setAmountTextsById(texts => ({ ...texts, [item.id]: text }));
-          saveItem({
-            ...item,
-            amount: schema.safeParse(text).data ?? item.amount,
-          });
+          const count = schema.safeParse(text).data;
+          if (count !== undefined) {
+            saveItem({ ...item, amount: { count, portion: null } });
+          }
         },
       };
     },
@@ -88,7 +92,7 @@ export function useDraftItems(
         draft => draft && { ...draft, items: omitItem(draft.items, item) },
       );
       showToast({
-        message: t('photoScan.review.removed', { name: item.name }),
+        message: t('photoScan.review.removed', { name: item.food.name }),
         action: { label: t('common.undo'), onPress: () => saveItem(item) },
       });
     },
