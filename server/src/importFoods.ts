@@ -1,3 +1,4 @@
+import { resolve } from 'node:path';
 import { FOOD_PUBLISHERS } from '@sorrel/domain';
 import { throttle } from 'es-toolkit';
 import { databaseConfigSchema, parseEnvironment } from './config/config.ts';
@@ -22,7 +23,8 @@ await runCommand(async () => {
   const report = await importCatalog({
     databaseUrl: DATABASE_URL,
     publisher,
-    paths,
+    // npm runs a script in the repository's root, and sets INIT_CWD to the caller's directory.
+    paths: paths.map(path => resolve(process.env.INIT_CWD ?? '', path)),
     onProgress: throttle(console.error, PROGRESS_INTERVAL_MS, {
       edges: ['leading'],
     }),

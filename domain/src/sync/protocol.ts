@@ -18,6 +18,11 @@ const syncRecordSchema = z.object({
   data: z.unknown(),
 });
 
+/** A change without `data` is rejected alone, like any other invalid one. */
+const syncChangeSchema = syncRecordSchema.extend({
+  data: z.unknown().default({}),
+});
+
 const rejectedChangeSchema = syncRecordSchema
   .omit({ data: true })
   .extend({ reason: z.string() });
@@ -25,7 +30,7 @@ const rejectedChangeSchema = syncRecordSchema
 export const syncRequestSchema = z.object({
   cursor: z.int().min(0),
   epoch: z.string().nullish(),
-  changes: z.array(syncRecordSchema).max(MAX_SYNC_CHANGE_COUNT),
+  changes: z.array(syncChangeSchema).max(MAX_SYNC_CHANGE_COUNT),
 });
 
 export const syncResponseSchema = z.object({

@@ -1,2 +1,3 @@
 export * from './matchTypedMeal.ts';
+export * from './parseTypedItem.ts';
 export * from './resolveTypedAmount.ts';

@@ -278,6 +278,7 @@ export const TYPICAL_NUTRIENTS: Record<string, [kcal: number, protein: number, c
   'vegetable-soup': [38, 0.9, 5, 1.4, 1.2, 1.7, 0.5, 0.65],
   'chicken-soup': [32, 1.7, 4, 0.9, 0.4, 0.6, 0.2, 0.7],
   coffee: [1, 0.1, 0, 0, 0, 0, 0, 0],
+  'coffee-with-milk': [20, 1.3, 2, 0.7, 0, 2, 0.4, 0.04],
   espresso: [8, 0.3, 1.2, 0.2, 0, 0, 0.1, 0.03],
   cappuccino: [30, 1.8, 2.9, 1.1, 0, 2.8, 0.7, 0.06],
   latte: [44, 2.8, 4.4, 1.6, 0, 4.2, 1, 0.09],

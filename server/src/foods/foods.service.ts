@@ -1,12 +1,8 @@
 import { HttpStatus, Injectable } from '@nestjs/common';
-import { type Food, normalizeBarcode } from '@sorrel/domain';
+import { convertCustomFood, type Food, normalizeBarcode } from '@sorrel/domain';
 import { orderBy, uniqBy } from 'es-toolkit';
 import { ApiException } from '../http/apiException.ts';
-import {
-  type CatalogFood,
-  DEFAULT_LANGUAGE,
-  localizeFood,
-} from './catalogFood.ts';
+import { type CatalogFood, localizeFood } from './catalogFood.ts';
 import { COMMON_FOODS } from './common/commonFoods.ts';
 import { type CustomFoodRow, FoodsRepository } from './foods.repository.ts';
 import { FoodSearchService } from './search/foodSearch.service.ts';
@@ -14,19 +10,6 @@ import { rankCustomFoods } from './search/rankFoods.ts';
 import { type ParsedQuery, relaxQuery } from './search/searchTerms.ts';
 
 const MAX_RESULT_COUNT = 30;
-
-function convertCustomFood({
-  correctedFoodId: _correctedFoodId,
-  ...details
-}: CustomFoodRow): Food {
-  return {
-    ...details,
-    source: 'user',
-    sourceRef: details.id,
-    publisher: null,
-    searchTerms: [],
-  };
-}
 
 function applyCorrection(
   food: CatalogFood,
@@ -37,7 +20,7 @@ function applyCorrection(
     customFood => customFood.correctedFoodId === food.id,
   );
   return correction
-    ? convertCustomFood(correction)
+    ? convertCustomFood(correction.id, correction)
     : localizeFood(food, language);
 }
 
@@ -58,21 +41,6 @@ export class FoodsService {
     return foods.length > 0
       ? foods
       : this.listMatchingFoods(userId, relaxQuery(query), language);
-  }
-
-  /** Official foods and dishes that match every word of `name`, best first. */
-  async searchGenericFoods(
-    name: string,
-    language = DEFAULT_LANGUAGE,
-  ): Promise<Food[]> {
-    const query = await this.foodSearchService.parseQuery(name);
-    const foods = await this.foodSearchService.searchGenericFoods(
-      query,
-      language,
-    );
-    return foods
-      .slice(0, MAX_RESULT_COUNT)
-      .map(food => localizeFood(food, language));
   }
 
   /** Staples come first, so the app can break ties by this order. */
@@ -101,7 +69,7 @@ export class FoodsService {
     const customFoods = await this.foodsRepository.listCustomFoods(userId);
     const customFood = customFoods.find(food => food.barcode === barcode);
     if (customFood) {
-      return convertCustomFood(customFood);
+      return convertCustomFood(customFood.id, customFood);
     }
     const product = await this.foodsRepository.findProduct(barcode);
     if (!product) {
@@ -127,7 +95,10 @@ export class FoodsService {
       language,
     );
     const foods = [
-      ...rankCustomFoods(customFoods.map(convertCustomFood), query),
+      ...rankCustomFoods(
+        customFoods.map(food => convertCustomFood(food.id, food)),
+        query,
+      ),
       ...catalogFoods.map(food => applyCorrection(food, customFoods, language)),
     ];
     return uniqBy(foods, food => food.id).slice(0, MAX_RESULT_COUNT);

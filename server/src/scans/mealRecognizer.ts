@@ -2,6 +2,7 @@ import {
   AMOUNT_RANGE,
   GRAMS_PER_100_RANGE,
   KCAL_PER_100_RANGE,
+  nameSchema,
   type NumberRange,
 } from '@sorrel/domain';
 import { upperFirst } from 'es-toolkit';
@@ -14,11 +15,16 @@ function createIntegerSchema({ min, max }: NumberRange): z.ZodInt {
   return z.int().min(min).max(max);
 }
 
-/** Without the pattern a model can generate invalid UTF-8, for which llama-server responds with 500. */
+/**
+ * Without `pattern` a model can generate invalid UTF-8, for which llama-server responds
+ * with 500. It is not validated, so a server that ignores it may return "Shepherd’s pie".
+ */
 const foodNameSchema = z
   .string()
-  .regex(/^[A-Za-zÀ-ÿ0-9][A-Za-zÀ-ÿ0-9 ,.'()%&-]{1,59}$/)
-  .overwrite(upperFirst);
+  .trim()
+  .refine(name => nameSchema.safeParse(name).success)
+  .overwrite(upperFirst)
+  .meta({ pattern: "^[A-Za-zÀ-ÿ0-9][A-Za-zÀ-ÿ0-9 ,.'()%&-]{1,59}$" });
 
 export const recognizedMealSchema = z.object({
   items: z

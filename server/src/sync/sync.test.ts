@@ -138,6 +138,7 @@ describe('invalid changes', () => {
         data: { food: { ...buildFood(), sourceRef: '\0' } },
       },
     ],
+    ['no data', { data: undefined }],
     ['an unknown type', { type: 'constructor' }],
     ['a fractional updatedAt', { updatedAt: 1.5 }],
     [

@@ -106,7 +106,7 @@ export const COMMON_FOOD_ROWS: CommonFoodRow[] = [
   ['cauliflower', 'ciqual:20016', 'Cauliflower', 'Blumenkohl', 'Chou-fleur', [], { serving: 80 }],
   ['spinach', 'ciqual:20059', 'Spinach', 'Spinat', 'Épinards', ['baby spinach'], { handful: 30, serving: 80, cup: 30 }],
   ['lettuce', 'ciqual:20031', 'Lettuce', 'Kopfsalat', 'Laitue', [], { serving: 50, leaf: 10, cup: 45 }],
-  ['green-salad', 'ciqual:25604', 'Green salad', 'Grüner Salat', 'Salade verte', ['salad', 'Salat', 'mixed salad leaves', 'mixed greens', 'side salad'], { bowl: 60 }],
+  ['green-salad', 'ciqual:25604', 'Green salad', 'Grüner Salat', 'Salade verte', ['salad', 'Salat', 'salade', 'mixed salad leaves', 'mixed greens', 'side salad'], { bowl: 60 }],
   ['rocket', 'ciqual:20217', 'Rocket', 'Rucola', 'Roquette', [], { handful: 20 }],
   ['kale', 'ciqual:20346', 'Kale', 'Grünkohl', 'Chou kale', [], { handful: 30 }],
   ['white-cabbage', 'ciqual:20116', 'White cabbage', 'Weißkohl', 'Chou blanc', ['cabbage', 'Kohl', 'chou'], { serving: 80 }],
@@ -158,7 +158,7 @@ export const COMMON_FOOD_ROWS: CommonFoodRow[] = [
   ['porridge-water', 'fndds:56203056', 'Porridge with water', 'Haferbrei mit Wasser', 'Porridge à l’eau', [], { bowl: 250 }],
   ['muesli', 'ciqual:32004', 'Muesli', 'Müsli', 'Muesli', [], { serving: 50, cup: 85, tablespoon: 10 }],
   ['granola', 'ciqual:32108', 'Granola', 'Knuspermüsli', 'Granola', [], { serving: 45, cup: 110, tablespoon: 10 }],
-  ['cornflakes', 'ciqual:32005', 'Cornflakes', 'Cornflakes', 'Pétales de maïs', ['corn flakes', 'cereal', 'breakfast cereal'], { bowl: 30, cup: 28 }],
+  ['cornflakes', 'ciqual:32005', 'Cornflakes', 'Cornflakes', 'Pétales de maïs', ['corn flakes', 'cereal', 'breakfast cereal', 'céréales'], { bowl: 30, cup: 28 }],
   ['white-rice', 'ciqual:9104', 'White rice, cooked', 'Reis, gekocht', 'Riz blanc cuit', ['rice', 'riz', 'boiled rice', 'steamed white rice'], { serving: 150, cup: 160 }],
   ['brown-rice', 'usda:169704', 'Brown rice, cooked', 'Vollkornreis, gekocht', 'Riz complet cuit', [], { serving: 150, cup: 195 }],
   ['basmati-rice', 'ciqual:9125', 'Basmati rice, cooked', 'Basmatireis, gekocht', 'Riz basmati cuit', [], { serving: 150, cup: 160 }],
@@ -239,7 +239,7 @@ export const COMMON_FOOD_ROWS: CommonFoodRow[] = [
   ['margarine', 'ciqual:16601', 'Margarine', 'Margarine', 'Margarine', [], { serving: 10, teaspoon: 5 }],
 
   // Meat
-  ['chicken-breast', 'ciqual:36018', 'Chicken breast, cooked', 'Hähnchenbrust, gebraten', 'Blanc de poulet cuit', ['chicken', 'grilled chicken breast', 'chicken fillet', 'Hähnchen', 'Huhn', 'poulet'], { breast: 140 }],
+  ['chicken-breast', 'ciqual:36018', 'Chicken breast, cooked', 'Hähnchenbrust, gebraten', 'Blanc de poulet cuit', ['chicken', 'grilled chicken', 'grilled chicken breast', 'chicken fillet', 'Hähnchen', 'Huhn', 'poulet'], { breast: 140 }],
   ['raw-chicken-breast', 'ciqual:36017', 'Chicken breast, raw', 'Hähnchenbrust, roh', 'Blanc de poulet cru', [], { breast: 180 }],
   ['chicken-thigh', 'ciqual:36006', 'Chicken thigh, cooked', 'Hähnchenschenkel, gebraten', 'Cuisse de poulet cuite', ['chicken leg', 'chicken drumstick'], { thigh: 90 }],
   ['roast-chicken', 'ciqual:36005', 'Roast chicken', 'Brathähnchen', 'Poulet rôti', ['roasted chicken', 'rotisserie chicken'], { serving: 140 }],
@@ -331,7 +331,7 @@ export const COMMON_FOOD_ROWS: CommonFoodRow[] = [
   ['crisps', 'ciqual:4004', 'Potato crisps', 'Kartoffelchips', 'Chips de pommes de terre', ['crisps'], { 'small bag': 30 }],
   ['tortilla-chips', 'ciqual:38417', 'Tortilla chips', 'Tortillachips', 'Chips de maïs', [], { handful: 30 }],
   ['popcorn', 'ciqual:9230', 'Popcorn, salted', 'Popcorn, gesalzen', 'Pop-corn salé', ['popcorn'], { bowl: 25 }],
-  ['whey-protein', 'fndds:95230000', 'Whey protein powder', 'Whey-Proteinpulver', 'Protéine whey en poudre', ['whey', 'protein powder', 'Eiweißpulver'], { scoop: 30 }],
+  ['whey-protein', 'fndds:95230000', 'Whey protein powder', 'Whey-Proteinpulver', 'Protéine whey en poudre', ['whey', 'protein powder', 'protein shake', 'Eiweißpulver'], { scoop: 30 }],
 
   // Dishes
   ['pizza', 'ciqual:25404', 'Pizza margherita', 'Pizza Margherita', 'Pizza margherita', ['pizza', 'cheese pizza'], { slice: 100, whole: 400 }],
@@ -344,7 +344,7 @@ export const COMMON_FOOD_ROWS: CommonFoodRow[] = [
   ['lasagne', 'ciqual:25081', 'Lasagne', 'Lasagne', 'Lasagnes', ['beef lasagne'], { serving: 350 }],
   ['spaghetti-bolognese', 'ciqual:25085', 'Spaghetti bolognese', 'Spaghetti bolognese', 'Spaghettis à la bolognaise', ['pasta bolognese'], { plate: 400 }],
   ['carbonara', 'ciqual:25135', 'Spaghetti carbonara', 'Spaghetti carbonara', 'Pâtes à la carbonara', ['carbonara', 'pasta carbonara'], { plate: 350 }],
-  ['macaroni-cheese', 'fndds:58145110', 'Macaroni cheese', 'Käsemakkaroni', 'Macaronis au fromage', ['mac and cheese'], { serving: 250 }],
+  ['macaroni-cheese', 'fndds:58145110', 'Macaroni cheese', 'Käsemakkaroni', 'Macaronis au fromage', ['mac and cheese', 'mac n cheese'], { serving: 250 }],
   ['risotto', 'ciqual:25187', 'Vegetable risotto', 'Gemüserisotto', 'Risotto aux légumes', ['risotto'], { plate: 320 }],
   ['fried-rice', 'fndds:58150310', 'Fried rice', 'Gebratener Reis', 'Riz sauté', [], { plate: 300 }],
   ['paella', 'ciqual:25031', 'Paella', 'Paella', 'Paella', [], { plate: 350 }],
@@ -363,14 +363,15 @@ export const COMMON_FOOD_ROWS: CommonFoodRow[] = [
 
   // Drinks
   ['coffee', 'fndds:92101000', 'Coffee, black', 'Kaffee, schwarz', 'Café noir', ['coffee', 'Kaffee', 'café', 'americano', 'filter coffee'], { cup: 200, mug: 300 }, 1],
+  ['coffee-with-milk', 'ciqual:18151', 'Coffee with milk', 'Kaffee mit Milch', 'Café noisette', ['white coffee'], { cup: 200, mug: 300 }, 1],
   ['espresso', 'ciqual:18071', 'Espresso', 'Espresso', 'Expresso', [], { shot: 30 }, 1],
   ['cappuccino', 'fndds:92161000', 'Cappuccino', 'Cappuccino', 'Cappuccino', [], { cup: 200 }, 1],
-  ['latte', 'fndds:92101900', 'Latte', 'Milchkaffee', 'Café au lait', ['caffè latte', 'latte macchiato', 'flat white', 'coffee with milk'], { cup: 250, 'large cup': 400 }, 1.02],
+  ['latte', 'fndds:92101900', 'Latte', 'Milchkaffee', 'Café au lait', ['caffè latte', 'latte macchiato', 'flat white'], { cup: 250, 'large cup': 400 }, 1.02],
   ['tea', 'ciqual:18020', 'Tea', 'Tee', 'Thé', ['black tea'], { mug: 250, cup: 200 }, 1],
   ['green-tea', 'ciqual:18155', 'Green tea', 'Grüner Tee', 'Thé vert', [], { mug: 250, cup: 200 }, 1],
   ['hot-chocolate', 'ciqual:18104', 'Hot chocolate', 'Heiße Schokolade', 'Chocolat chaud', ['cocoa', 'Kakao'], { mug: 250 }, 1.05],
   ['water', 'ciqual:18066', 'Water', 'Wasser', 'Eau', ['tap water'], { glass: 250 }, 1],
-  ['orange-juice', 'ciqual:2070', 'Orange juice', 'Orangensaft', 'Jus d’orange', ['juice', 'OJ'], { glass: 200, cup: 240 }, 1.04],
+  ['orange-juice', 'ciqual:2070', 'Orange juice', 'Orangensaft', 'Jus d’orange', ['juice', 'OJ', 'Saft'], { glass: 200, cup: 240 }, 1.04],
   ['apple-juice', 'ciqual:2074', 'Apple juice', 'Apfelsaft', 'Jus de pomme', [], { glass: 200 }, 1.04],
   ['smoothie', 'ciqual:2500', 'Fruit smoothie', 'Smoothie', 'Smoothie', ['smoothie'], { glass: 250 }, 1.05],
   ['cola', 'ciqual:18018', 'Cola', 'Cola', 'Cola', ['coke', 'Coca-Cola', 'Pepsi'], { can: 330, glass: 250, bottle: 500 }, 1.04],

@@ -14,6 +14,8 @@ import { parseUsda } from './parsers/usda.ts';
 import { validateFood } from './validateFood.ts';
 
 const BATCH_SIZE = 1000;
+/** Of the complete official downloads, USDA Foundation has the most foods without values: 12%. */
+const MAX_ROWS_WITHOUT_VALUES = { count: 100, ratio: 0.25 };
 
 const PARSERS: Record<FoodPublisher, FoodParser> = {
   ciqual: parseCiqual,
@@ -82,6 +84,19 @@ async function* createBatches(
   yield [...batch.values()];
 }
 
+/** A plain CSV file that is cut between two values still parses, but leaves many foods without values. */
+function assertValuesComplete({ rowCount, skippedCounts }: ImportReport): void {
+  const { count, ratio } = MAX_ROWS_WITHOUT_VALUES;
+  const incompleteCount =
+    (skippedCounts['no energy'] ?? 0) +
+    (skippedCounts['missing macronutrient'] ?? 0);
+  if (incompleteCount > Math.max(count, ratio * rowCount)) {
+    throw new Error(
+      `${incompleteCount} of ${rowCount} foods lack energy or a macronutrient: the nutrient file is truncated or from another release`,
+    );
+  }
+}
+
 async function updateCommonFoods(
   foodsRepository: FoodsRepository,
 ): Promise<void> {
@@ -137,6 +152,9 @@ export async function importCatalog({
         throw new Error(
           `expected ${publisher} foods, found no rows in ${paths.join(', ')}`,
         );
+      }
+      if (publisher === 'fineli' || publisher === 'usda') {
+        assertValuesComplete(report);
       }
       await updateCommonFoods(foodsRepository);
       await foodsRepository.refreshWords();

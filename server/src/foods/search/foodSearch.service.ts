@@ -6,7 +6,7 @@ import { FoodWordsRepository } from './foodWords.repository.ts';
 import { rankCatalogFoods } from './rankFoods.ts';
 import {
   listRewriteCandidates,
-  removeLeadingQuantity,
+  removeAmount,
   rewriteWords,
 } from './rewriteQuery.ts';
 import {
@@ -31,7 +31,7 @@ export class FoodSearchService {
     if (typedWords.length === 0) {
       return [];
     }
-    const nameWords = splitQueryWords(removeLeadingQuantity(text));
+    const nameWords = splitQueryWords(removeAmount(text));
     const knownWords = await this.foodWordsRepository.listKnownWords(
       listRewriteCandidates(nameWords),
     );
@@ -79,19 +79,6 @@ export class FoodSearchService {
         language,
         loggedFoodIds: new Set(loggedFoods.map(food => food.id)),
       },
-    );
-  }
-
-  async searchGenericFoods(
-    query: ParsedQuery,
-    language: string,
-  ): Promise<CatalogFood[]> {
-    if (query.length === 0) {
-      return [];
-    }
-    return rankCatalogFoods(
-      await this.foodSearchRepository.listGenericFoods(query),
-      { query, language },
     );
   }
 

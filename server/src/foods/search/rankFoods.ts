@@ -22,7 +22,7 @@ const DUPLICATE_KCAL_TOLERANCE = { ratio: 0.2, kcal: 10 };
 type RankingContext = {
   query: ParsedQuery;
   language: string;
-  loggedFoodIds?: ReadonlySet<string>;
+  loggedFoodIds: ReadonlySet<string>;
 };
 
 function sortByScore<Item>(
@@ -71,7 +71,7 @@ function scoreFood(food: CatalogFood, context: RankingContext): number {
     KIND_POINTS[food.kind] +
     Math.log10(1 + food.popularity) * POINTS_PER_TENFOLD_POPULARITY +
     (isBrandNamed ? NAMED_BRAND_POINTS : 0) +
-    (context.loggedFoodIds?.has(food.id) ? LOGGED_POINTS : 0)
+    (context.loggedFoodIds.has(food.id) ? LOGGED_POINTS : 0)
   );
 }
 

@@ -1,12 +1,14 @@
-import { normalizeSearchText, splitSearchWords } from '@sorrel/domain';
+import {
+  normalizeSearchText,
+  parseTypedItem,
+  splitSearchWords,
+} from '@sorrel/domain';
 import { range } from 'es-toolkit';
+import { DEFAULT_LANGUAGE } from '../catalogFood.ts';
 import { ENGLISH_BY_GERMAN_WORD } from './germanWords.data.ts';
 
 const MIN_PART_LENGTH = 2;
 const MIN_ENGLISH_PART_LENGTH = 3;
-const LEADING_QUANTITY_PATTERN =
-  /^\s*\d[\d.,/]*\s*(?:g|ml|oz|x)?\s+(?=\p{L})/iu;
-
 const ENGLISH_WORDS_BY_GERMAN_STEM = new Map(
   Object.entries(ENGLISH_BY_GERMAN_WORD).flatMap(([german, english]) =>
     // Stemming keeps the German plural ending -e, as in "Pilze".
@@ -16,9 +18,10 @@ const ENGLISH_WORDS_BY_GERMAN_STEM = new Map(
   ),
 );
 
-/** "2 eggs" and "100 g rice" ask for eggs and rice. */
-export function removeLeadingQuantity(query: string): string {
-  return query.replace(LEADING_QUANTITY_PATTERN, '');
+/** "Two eggs", "rice 100 g" and "glass of milk" ask for eggs, rice and milk. */
+export function removeAmount(query: string): string {
+  const { name } = parseTypedItem(query, DEFAULT_LANGUAGE);
+  return normalizeSearchText(name) === '' ? query : name;
 }
 
 /** Every way to read `word` as two stems. Stemming also removes the linking letter of a German compound. */

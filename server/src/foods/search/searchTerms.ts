@@ -5,7 +5,7 @@ import { STOP_WORD_TEXT } from './vocabulary.data.ts';
 export const STOP_WORDS = new Set(splitSearchWords(STOP_WORD_TEXT));
 
 const MAX_TERM_COUNT = 8;
-const MIN_TERM_COUNT_TO_RELAX = 3;
+const MIN_TERM_COUNT_TO_RELAX = 2;
 const MAX_CORRECTED_WORD_LENGTH = 40;
 const MIN_LENGTH_FOR_ONE_TYPO = 4;
 const MIN_LENGTH_FOR_TWO_TYPOS = 7;
@@ -54,9 +54,10 @@ export function listTranspositions(word: string): string[] {
     );
 }
 
-/** For a long query that nothing matches: its variants with one term left out, the last term first. */
-export function relaxQuery([terms = []]: ParsedQuery): ParsedQuery {
+/** For a query that nothing matches: its last variant with one term left out, the first term first. */
+export function relaxQuery(query: ParsedQuery): ParsedQuery {
+  const terms = query.at(-1) ?? [];
   return terms.length < MIN_TERM_COUNT_TO_RELAX
     ? []
-    : terms.map((_, index) => terms.toSpliced(index, 1)).reverse();
+    : terms.map((_, index) => terms.toSpliced(index, 1));
 }

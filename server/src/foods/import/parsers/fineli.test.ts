@@ -1,4 +1,4 @@
-import { mapValues, omit } from 'es-toolkit';
+import { mapValues, omit, range } from 'es-toolkit';
 import { expect, it } from 'vitest';
 import { buildZip, createTestCatalog } from '../../../../test/foodImports.ts';
 
@@ -55,6 +55,18 @@ it('imports household portions', async () => {
   const { foods } = await importFiles(buildFiles());
 
   expect(foods[0].portions).toEqual([{ name: 'medium portion', amount: 35 }]);
+});
+
+it('rejects a nutrient file that lacks most foods', async () => {
+  const foodLines = range(90_001, 90_200).map(id => `${id};BREAD;FOOD`);
+  const files = buildFiles({
+    'food.csv': ['FOODID;FOODNAME;FOODTYPE', ...foodLines],
+    'foodname_EN.csv': ['FOODID;FOODNAME;LANG', ...foodLines],
+  });
+
+  await expect(importFiles(files)).rejects.toThrow(
+    '198 of 199 foods lack energy',
+  );
 });
 
 it('skips an archived food', async () => {
