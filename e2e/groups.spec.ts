@@ -8,6 +8,7 @@ import {
 import {
   callServer,
   createAccount,
+  createDemoAccount,
   expect,
   fillField,
   pressControl,
@@ -31,6 +32,22 @@ test('a user joins with a lower-case code and posts encouragement', async ({
   await pressControl(page, 'Send');
 
   await expect(page.getByRole('article')).toContainText('Glad to be here');
+});
+
+test('Undo returns a deleted post to the viewport', async ({ page }) => {
+  await openGroups(page, await createDemoAccount());
+  await pressControl(page, /Morning crew/);
+  await fillField(page, 'Send some encouragement', 'See you at seven');
+  await pressControl(page, 'Send');
+  const post = page
+    .getByRole('article')
+    .filter({ hasText: 'See you at seven' });
+  await pressControl(post, /^Options/);
+  await pressControl(page, 'Delete post');
+
+  await pressControl(page, 'Undo');
+
+  await expect(post).toBeInViewport();
 });
 
 test('a member joins the owner’s new challenge and appears on its leaderboard', async ({

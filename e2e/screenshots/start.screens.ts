@@ -6,6 +6,7 @@ import {
   expect,
   fillField,
   pressControl,
+  setOnline,
   test,
 } from '../support/test.ts';
 
@@ -34,6 +35,17 @@ test('sign-in', async ({ page }) => {
   );
   await expect(page.getByText(/code isn’t right/)).toBeVisible();
   await captureScreen(page, 'start-code-wrong');
+});
+
+test('first sync', async ({ page }) => {
+  // The request stays pending.
+  await page.route('**/sync', () => {});
+  await page.goto(`/?account=${(await createAccount()).name}`);
+  await expect(page.getByRole('progressbar')).toBeVisible();
+  await captureScreen(page, 'start-first-sync');
+
+  await setOnline(page, false);
+  await captureScreen(page, 'start-first-sync-offline');
 });
 
 test('consent renewal', async ({ page }) => {

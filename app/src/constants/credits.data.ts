@@ -71,7 +71,7 @@ export const CREDIT_SECTIONS: CreditSection[] = [
     key: 'design',
     credits: [
       { name: 'Fluent Emoji', author: 'Microsoft', license: MIT, url: 'https://github.com/microsoft/fluentui-emoji', notice: 'Copyright (c) Microsoft Corporation.' },
-      { name: 'Literata', author: 'The Literata Project Authors', license: OFL, url: 'https://github.com/googlefonts/literata', notice: 'Copyright 2017 The Literata Project Authors' },
+      { name: 'Literata', author: 'Literata Project', license: OFL, url: 'https://github.com/googlefonts/literata', notice: 'Copyright 2017 The Literata Project Authors' },
       { name: 'Material Design Icons', author: 'Pictogrammers', license: APACHE, url: 'https://github.com/Templarian/MaterialDesign', notice: 'Icons by Pictogrammers and their contributors.' },
       { name: 'Body Highlighter', author: 'Hicham Elabbassi', license: MIT, url: 'https://github.com/HichamELBSI/react-native-body-highlighter', notice: 'Copyright (c) 2022 ELABBASSI Hicham' },
     ],

@@ -50,7 +50,7 @@ export function PasskeySignInButton({ onUseEmail }: Props): ReactNode {
     <Button
       label={t('passkeys.signIn')}
       icon="fingerprint"
-      variant="outlined"
+      variant="tonal"
       isLoading={signIn.isPending}
       onPress={signIn.mutate}
     />

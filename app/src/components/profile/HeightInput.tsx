@@ -14,9 +14,13 @@ import { FieldError } from '../forms/FieldError';
 import { Ruler } from '../forms/Ruler';
 import { Column, Row } from '../layout/Stack';
 import { LargeNumberInput } from './LargeNumberInput';
-import { RulerInput, type RulerInputProps } from './RulerInput';
+import { RulerInput } from './RulerInput';
 
-type Props = Pick<RulerInputProps, 'onChange'> & { initialCm?: number };
+type Props = {
+  initialCm?: number;
+  /** Receives `undefined` while the text is invalid. */
+  onChange: (heightCm: number | undefined) => void;
+};
 type HeightTexts = { feet: string; inches: string };
 
 const INCH_RANGE = {

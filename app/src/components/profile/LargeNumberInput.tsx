@@ -1,14 +1,15 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { FONT_FAMILIES } from '../../constants/typography';
-import { useTheme } from '../../context/ThemeContext';
 import { AppText } from '../AppText';
+import { AppTextInput } from '../forms/AppTextInput';
 import { Row } from '../layout/Stack';
 
-type Props = TextInputProps & {
+type Props = {
   label: string;
   value: string;
   unitLabel: string;
+  onChangeText: (text: string) => void;
 };
 
 const DIGIT_WIDTH = 39;
@@ -19,7 +20,6 @@ export function LargeNumberInput({
   unitLabel,
   ...inputProps
 }: Props): ReactNode {
-  const { colors } = useTheme();
   const digitCount = inputProps.value.replace(/[.,]/g, '').length;
   const width =
     Math.max(digitCount, 2) * DIGIT_WIDTH +
@@ -27,15 +27,14 @@ export function LargeNumberInput({
 
   return (
     <Row gap={3} align="flex-end" justify="center">
-      <TextInput
+      <AppTextInput
         {...inputProps}
         aria-label={label}
         inputMode="decimal"
         maxLength={6}
         selectTextOnFocus
         allowFontScaling={false}
-        cursorColor={colors.primary}
-        style={[styles.input, { color: colors.text, width }]}
+        style={[styles.input, { width }]}
       />
       <AppText
         variant="heading"
@@ -52,12 +51,10 @@ export function LargeNumberInput({
 const styles = StyleSheet.create({
   input: {
     height: 84,
-    padding: 0,
     fontFamily: FONT_FAMILIES.bold,
     fontSize: 62,
     fontVariant: ['tabular-nums'],
     textAlign: 'right',
-    includeFontPadding: false,
   },
   unit: { marginBottom: 12 },
 });

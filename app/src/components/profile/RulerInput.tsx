@@ -2,7 +2,6 @@ import { type NumberRange, parseDecimal } from '@sorrel/domain';
 import { clamp } from 'es-toolkit';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { TextInputProps } from 'react-native';
 import { useFormat } from '../../context/FormatContext';
 import { useNumberFields } from '../../hooks/useNumberFields';
 import { FieldError } from '../forms/FieldError';
@@ -10,18 +9,12 @@ import { Ruler } from '../forms/Ruler';
 import { Column } from '../layout/Stack';
 import { LargeNumberInput } from './LargeNumberInput';
 
-export type RulerInputProps = Pick<
-  TextInputProps,
-  'autoFocus' | 'onSubmitEditing'
-> & {
-  /** Receives the metric value, or `undefined` while the text is invalid. */
-  onChange: (value: number | undefined) => void;
-};
-
-type Props = RulerInputProps & {
+type Props = {
   quantity: 'weight' | 'height';
   range: NumberRange;
   initialValue?: number;
+  /** Receives the metric value, or `undefined` while the text is invalid. */
+  onChange: (value: number | undefined) => void;
 };
 
 const TICKS_PER_LABEL = 10;
@@ -32,7 +25,6 @@ export function RulerInput({
   range,
   initialValue,
   onChange,
-  ...inputProps
 }: Props): ReactNode {
   const { t } = useTranslation();
   const { locale, getDisplay, formatInput, formatNumber } = useFormat();
@@ -42,8 +34,7 @@ export function RulerInput({
   });
   const [text, setText] = useState(field.initialText);
 
-  const { convertToDisplay, convertToStored, decimalCount } =
-    getDisplay(quantity);
+  const { convertToDisplay, decimalCount } = getDisplay(quantity);
   const ticksPerUnit = 10 ** decimalCount;
   const tickRange = {
     min: Math.ceil(convertToDisplay(range.min) * ticksPerUnit),
@@ -53,6 +44,11 @@ export function RulerInput({
     (parseDecimal(text, locale) ?? 0) * ticksPerUnit,
   );
 
+  // A trailing zero keeps the number's width constant during a drag.
+  const decimalSeparator = formatInput('count', 0.5).charAt(1);
+  const formatTick = (tick: number): string =>
+    (tick / ticksPerUnit).toFixed(decimalCount).replace('.', decimalSeparator);
+
   function handleTextChange(nextText: string): void {
     setText(nextText);
     onChange(field.schema.safeParse(nextText).data);
@@ -61,7 +57,6 @@ export function RulerInput({
   return (
     <Column gap={8}>
       <LargeNumberInput
-        {...inputProps}
         label={t(`profile.quantities.${quantity}`)}
         value={text}
         unitLabel={field.unitLabel}
@@ -76,11 +71,7 @@ export function RulerInput({
         tickRange={tickRange}
         ticksPerLabel={TICKS_PER_LABEL}
         formatLabel={tick => formatNumber(tick / ticksPerUnit)}
-        onSelect={tick =>
-          handleTextChange(
-            formatInput(quantity, convertToStored(tick / ticksPerUnit)),
-          )
-        }
+        onSelect={tick => handleTextChange(formatTick(tick))}
       />
     </Column>
   );

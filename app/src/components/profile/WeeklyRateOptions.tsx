@@ -36,6 +36,21 @@ export function WeeklyRateOptions({
     inputs.weeklyRateKg,
   ]).sort((left, right) => left - right);
 
+  function formatTarget(weeklyRateKg: number): string {
+    const { targetKcal, floorKcal } = calculateEnergyBreakdown(
+      { ...inputs, weeklyRateKg },
+      today,
+    );
+    return t(
+      floorKcal > 0
+        ? 'profile.targets.perDayAtFloor'
+        : 'profile.targets.perDay',
+      {
+        amount: formatQuantity('energy', targetKcal),
+      },
+    );
+  }
+
   return (
     <>
       {ratesKg.map(weeklyRateKg => (
@@ -44,13 +59,7 @@ export function WeeklyRateOptions({
           title={t('profile.weeklyRate', {
             weight: formatQuantity('weight', weeklyRateKg, { decimalCount: 2 }),
           })}
-          description={t('profile.targets.perDay', {
-            amount: formatQuantity(
-              'energy',
-              calculateEnergyBreakdown({ ...inputs, weeklyRateKg }, today)
-                .targetKcal,
-            ),
-          })}
+          description={formatTarget(weeklyRateKg)}
           picture={
             RATE_PICTURES.find(({ maxRateKg }) => weeklyRateKg <= maxRateKg)
               ?.picture

@@ -1,6 +1,7 @@
 import { MACROS, type Targets } from '@sorrel/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import type { ColorName } from '../../constants/colors';
 import { useFormat } from '../../context/FormatContext';
 import { AppText } from '../AppText';
@@ -42,15 +43,15 @@ function ChangeRow({
   return (
     <Row
       accessible
+      isWrapping
+      justify="flex-end"
       aria-label={t('settings.newTargets.change', {
         label,
         currentText,
         newText,
       })}
     >
-      <Column flex={1}>
-        <AppText>{label}</AppText>
-      </Column>
+      <AppText style={styles.label}>{label}</AppText>
       {currentValue !== newValue && (
         <>
           <AppText color="textMuted">{currentText}</AppText>
@@ -123,3 +124,5 @@ export function NewTargetsSheet({
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({ label: { flexGrow: 1 } });

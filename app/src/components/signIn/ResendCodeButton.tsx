@@ -1,7 +1,9 @@
 import { millisecondsInSecond } from 'date-fns/constants';
 import { type ReactNode, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useTimerValue } from '../../hooks/workouts/useTimerValue';
+import { AppText } from '../AppText';
 import { Button } from '../Button';
 
 type Props = { sentAtMs: number; isLoading: boolean; onPress: () => void };
@@ -27,16 +29,13 @@ export function ResendCodeButton({
     ),
   );
 
-  return (
-    <Button
-      {...buttonProps}
-      label={
-        remainingSeconds > 0
-          ? t('signIn.code.resendIn', { seconds: remainingSeconds })
-          : t('signIn.code.resend')
-      }
-      variant="text"
-      isDisabled={remainingSeconds > 0}
-    />
+  return remainingSeconds > 0 ? (
+    <AppText color="textMuted" align="center" style={styles.countdown}>
+      {t('signIn.code.resendIn', { seconds: remainingSeconds })}
+    </AppText>
+  ) : (
+    <Button {...buttonProps} label={t('signIn.code.resend')} variant="text" />
   );
 }
+
+const styles = StyleSheet.create({ countdown: { paddingVertical: 15 } });

@@ -35,6 +35,7 @@ export function TargetsBreakdown({
 
   return (
     <>
+      {adjustmentKcal === 0 && <EnergyFloorNotice breakdown={breakdown} />}
       <ListCard>
         <FigureRow
           label={t('profile.targets.resting')}
@@ -65,7 +66,6 @@ export function TargetsBreakdown({
           value={formatQuantity('volume', targets.waterMl)}
         />
       </ListCard>
-      {adjustmentKcal === 0 && <EnergyFloorNotice breakdown={breakdown} />}
     </>
   );
 }

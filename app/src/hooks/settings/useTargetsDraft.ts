@@ -1,4 +1,5 @@
 import {
+  calculateRemainingCarbsG,
   resizeTargets,
   TARGET_KCAL_RANGE,
   TARGET_MACRO_G_RANGE,
@@ -35,7 +36,7 @@ const FIELD_OPTIONS = {
   waterMl: { quantity: 'volume', range: TARGET_WATER_ML_RANGE },
 } as const;
 
-/** Each macro follows the energy field until the user edits that macro. */
+/** Until the user edits it, a macro follows the energy field, and carbs also offset protein and fat. */
 export function useTargetsDraft(initialTargets: Targets): TargetsDraft {
   const [editedTexts, setEditedTexts] = useState<
     Partial<Record<FieldName, string>>
@@ -50,13 +51,19 @@ export function useTargetsDraft(initialTargets: Targets): TargetsDraft {
   );
 
   const initialTexts = mapValues(fields, field => field.initialText);
-  const { proteinG, carbsG, fatG } = resizeTargets(
+  const editedValues = mapValues(
+    fields,
+    ({ schema }, name) => schema.safeParse(editedTexts[name]).data,
+  );
+  const resizedTargets = resizeTargets(
     initialTargets,
-    fields.kcal.schema.safeParse(editedTexts.kcal).data ?? initialTargets.kcal,
+    editedValues.kcal ?? initialTargets.kcal,
   );
   const texts = {
     ...initialTexts,
-    ...mapValues({ proteinG, carbsG, fatG }, String),
+    proteinG: String(resizedTargets.proteinG),
+    carbsG: String(calculateRemainingCarbsG(resizedTargets, editedValues)),
+    fatG: String(resizedTargets.fatG),
     ...editedTexts,
   };
   const { data: values, error } = z

@@ -1,10 +1,11 @@
+import { WEIGHT_KG_RANGE } from '@sorrel/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { OnboardingPage } from '../../components/onboarding/OnboardingPage';
 import { HeightInput } from '../../components/profile/HeightInput';
+import { RulerInput } from '../../components/profile/RulerInput';
 import { UnitControl } from '../../components/profile/UnitControl';
-import { WeightInput } from '../../components/profile/WeightInput';
 import { useOnboardingDraft } from '../../context/OnboardingDraftContext';
 
 export function HeightScreen(): ReactNode {
@@ -50,9 +51,11 @@ export function StartWeightScreen(): ReactNode {
         onChange={units => updateDraft({ units })}
         style={styles.unitControl}
       />
-      <WeightInput
+      <RulerInput
         key={draft.units.weight}
-        initialKg={draft.weightKg}
+        quantity="weight"
+        range={WEIGHT_KG_RANGE}
+        initialValue={draft.weightKg}
         onChange={weightKg => updateDraft({ weightKg })}
       />
     </OnboardingPage>

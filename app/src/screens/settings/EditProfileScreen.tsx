@@ -53,6 +53,24 @@ function GoalNotice({ draft }: { draft: ProfileDraft }): ReactNode {
   );
 }
 
+function GoalSection({ draft }: { draft: ProfileDraft }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <>
+      <SectionHeader title={t('settings.profile.planSection')} />
+      <GoalFields draft={draft} />
+      <GoalNotice draft={draft} />
+      {draft.isGoalWeightDropped && (
+        <Notice
+          tone="neutral"
+          icon="flag-remove-outline"
+          message={t('settings.profile.goalWeightDropped')}
+        />
+      )}
+    </>
+  );
+}
+
 export function EditProfileScreen(): ReactNode {
   const { t } = useTranslation();
   const draft = useProfileDraft();
@@ -95,16 +113,7 @@ export function EditProfileScreen(): ReactNode {
         autoComplete="given-name"
         autoCapitalize="words"
       />
-      <SectionHeader title={t('settings.profile.planSection')} />
-      <GoalFields draft={draft} />
-      <GoalNotice draft={draft} />
-      {draft.isGoalWeightDropped && (
-        <Notice
-          tone="neutral"
-          icon="flag-remove-outline"
-          message={t('settings.profile.goalWeightDropped')}
-        />
-      )}
+      <GoalSection draft={draft} />
       <SectionHeader title={t('settings.profile.bodySection')} />
       <BodyFields draft={draft} />
       {isReviewingTargets && draft.newTargets && (

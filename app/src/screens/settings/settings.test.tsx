@@ -135,6 +135,16 @@ describe('targets', () => {
     expect(listTargets(app).at(-1).fatG).toBe(70);
   });
 
+  it('takes added protein from the carbs', async () => {
+    const app = await openSettings(/^Daily targets/);
+    await pressControl('Adjust targets');
+
+    await fillField('Protein', '164');
+    await pressControl('Save');
+
+    expect(listTargets(app).at(-1).carbsG).toBe(237);
+  });
+
   it('rejects an energy target below 1200 kcal', async () => {
     await openSettings(/^Daily targets/);
     await pressControl('Adjust targets');

@@ -46,7 +46,7 @@ function UnsyncedRow({ record }: { record: UnsyncedRecord }): ReactNode {
   const { formatDate } = useFormat();
   const details = [
     t(record.isDeleted ? 'sync.deleted' : 'sync.saved'),
-    record.date && formatDate(record.date, 'dayMonth'),
+    record.date && formatDate(record.date, 'dayShortMonth'),
   ];
 
   return (

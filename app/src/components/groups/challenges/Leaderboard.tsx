@@ -67,7 +67,7 @@ export function Leaderboard({ rows, target }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   rank: { minWidth: 15 },
-  name: { flex: 1 },
+  name: { width: '30%' },
   bar: { flex: 1 },
-  count: { minWidth: 46 },
+  count: { minWidth: '17%' },
 });

@@ -37,6 +37,8 @@ export const FeedItemCard = memo(function FeedItemCard({
             <FeedItemTime item={item} />
           </Column>
           <IconButton
+            // The focus returns here after a deletion, and must not follow the recycled row to another post.
+            key={item.id}
             icon="dots-horizontal"
             variant="plain"
             size={36}
