@@ -102,7 +102,7 @@ it('loses to a manual weight that this phone had not pulled yet', async () => {
     updatedAt: getPastMs({ hours: 8 }),
     data: buildWeightEntry({ kg: 80 }),
   };
-  phone.storage.sync.applyResponse({
+  phone.storage.sync.applyResponse(phone.storage.sync.buildRequest([]), {
     records: [manualWeight],
     rejected: [],
     cursor: 1,

@@ -21,7 +21,7 @@ beforeEach(async () => {
 const getWaterLog = () => records.getRecord('water_log', 'w1');
 const listPendingIds = () => sync.listNextChanges().map(change => change.id);
 const applyResponse = overrides =>
-  sync.applyResponse(buildSyncResponse(overrides));
+  sync.applyResponse(sync.buildRequest([]), buildSyncResponse(overrides));
 const acknowledgeChanges = () =>
   applyResponse({ records: sync.listNextChanges() });
 const rejectChange = () =>
@@ -101,6 +101,15 @@ describe('responses', () => {
     rejectChange();
 
     expect(listPendingIds()).toEqual(['w1']);
+  });
+
+  it('does not take the response to an earlier request for a restore', () => {
+    const earlierRequest = sync.buildRequest([]);
+    acknowledgeChanges();
+
+    sync.applyResponse(earlierRequest, buildSyncResponse({ cursor: 0 }));
+
+    expect(listPendingIds()).toEqual([]);
   });
 
   it('keeps the cursor when a record cannot be stored', () => {

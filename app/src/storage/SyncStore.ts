@@ -73,11 +73,8 @@ export class SyncStore {
   }
 
   /** Returns whether the server has more records to pull. */
-  applyResponse(response: SyncResponse): boolean {
-    if (
-      this.isNewEpoch(response.epoch) ||
-      response.cursor < this.settings.getValue(CHECKPOINT).cursor
-    ) {
+  applyResponse(request: SyncRequest, response: SyncResponse): boolean {
+    if (this.isNewEpoch(response.epoch) || response.cursor < request.cursor) {
       this.restartSync(response.epoch);
       return true;
     }

@@ -19,7 +19,7 @@ export async function exchangeRecords(
     if (signal.aborted) {
       return;
     }
-    const hasMore = store.applyResponse(response);
+    const hasMore = store.applyResponse(request, response);
     // Pushed changes are acknowledged on the last page, so nothing is pushed before it.
     const nextRequest = store.buildRequest(
       hasMore ? [] : store.listNextChanges(),
