@@ -1,60 +1,25 @@
 import type { LocalDate } from '@sorrel/domain';
-import { compact } from 'es-toolkit';
 import { memo, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../context/FormatContext';
-import { useDiaryEntries } from '../../hooks/diary/useDiaryEntries';
 import { useToday } from '../../hooks/useClock';
 import { Button } from '../Button';
-import { IconButton } from '../IconButton';
 import { ScreenHeader } from '../layout/ScreenHeader';
 import { CalendarSheet } from '../overlays/CalendarSheet';
-import { type MenuItem, MenuSheet } from '../overlays/MenuSheet';
-import { WaterSheet } from '../water/WaterSheet';
-import { CopySheet } from './CopySheet';
-import { DayNutrientsSheet } from './DayNutrientsSheet';
+import { DayOptions } from './DayOptions';
 import { WeekStrip } from './WeekStrip';
 
 type Props = { date: LocalDate; onSelectDate: (date: LocalDate) => void };
 
 function DiaryHeaderContent({ date, onSelectDate }: Props): ReactNode {
   const { t } = useTranslation();
-  const { formatDate, formatRelativeDate } = useFormat();
+  const { formatDate } = useFormat();
   const today = useToday();
-  const entries = useDiaryEntries(date);
-  const [openSheet, setOpenSheet] = useState<
-    'calendar' | 'menu' | 'copy' | 'nutrients' | 'water' | null
-  >(null);
-  const closeSheet = (): void => setOpenSheet(null);
+  const [isCalendarOpen, setIsCalendarOpen] = useState(false);
   const month = formatDate(
     date,
     date.slice(0, 4) === today.slice(0, 4) ? 'month' : 'shortMonthYear',
   );
-  const menuItems = compact<MenuItem | false>([
-    date !== today && {
-      label: t('diary.goToToday'),
-      icon: 'calendar-today',
-      onPress: () => onSelectDate(today),
-    },
-    {
-      label: t('diary.nutrients.title'),
-      description: t('diary.nutrients.description'),
-      icon: 'chart-donut',
-      onPress: () => setOpenSheet('nutrients'),
-    },
-    {
-      label: t('water.title'),
-      description: t('diary.waterDescription'),
-      icon: 'water-outline',
-      onPress: () => setOpenSheet('water'),
-    },
-    entries.length > 0 && {
-      label: t('diary.copy.day'),
-      description: t('diary.copy.description'),
-      icon: 'content-copy',
-      onPress: () => setOpenSheet('copy'),
-    },
-  ]);
 
   return (
     <>
@@ -65,37 +30,19 @@ function DiaryHeaderContent({ date, onSelectDate }: Props): ReactNode {
           icon="calendar-month-outline"
           variant="outlined"
           isCompact
-          onPress={() => setOpenSheet('calendar')}
+          onPress={() => setIsCalendarOpen(true)}
         />
-        <IconButton
-          icon="dots-vertical"
-          label={t('diary.dayOptions')}
-          onPress={() => setOpenSheet('menu')}
-        />
+        <DayOptions date={date} onSelectDate={onSelectDate} />
       </ScreenHeader>
       <WeekStrip selectedDate={date} onSelect={onSelectDate} />
-      {openSheet === 'calendar' && (
+      {isCalendarOpen && (
         <CalendarSheet
           title={t('diary.chooseDay')}
           selectedDate={date}
           onSelect={onSelectDate}
-          onClose={closeSheet}
+          onClose={() => setIsCalendarOpen(false)}
         />
       )}
-      {openSheet === 'menu' && (
-        <MenuSheet
-          title={formatRelativeDate(date, today)}
-          items={menuItems}
-          onClose={closeSheet}
-        />
-      )}
-      {openSheet === 'copy' && (
-        <CopySheet entries={entries} sourceDate={date} onClose={closeSheet} />
-      )}
-      {openSheet === 'nutrients' && (
-        <DayNutrientsSheet date={date} onClose={closeSheet} />
-      )}
-      {openSheet === 'water' && <WaterSheet date={date} onClose={closeSheet} />}
     </>
   );
 }

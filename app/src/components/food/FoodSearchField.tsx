@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { TextField, type TextFieldProps } from '../forms/TextField';
 import { IconButton } from '../IconButton';
 
-type Props = Pick<TextFieldProps, 'ref' | 'autoFocus' | 'placeholder'> & {
+type Props = Pick<TextFieldProps, 'autoFocus' | 'placeholder'> & {
   query: string;
   onChangeQuery: (query: string) => void;
 };

@@ -1,4 +1,5 @@
 import { type Food, listRecentEntries } from '@sorrel/domain';
+import { differenceBy, uniqBy } from 'es-toolkit';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { LocalFoods } from '../../hooks/foods/useLocalFoods';
@@ -28,6 +29,36 @@ const LIST_PICTURES = {
 const POPULAR_FOOD_COUNT = 45;
 const LIST_NAMES = ['recent', 'favorites', 'custom'] as const;
 
+/** Starts with what was added before the list appeared. A row that is added afterward stays in place. */
+function useRecentList(
+  { library, recentFoods }: LocalFoods,
+  addedEntries: Props['addedEntries'],
+): { recentFoods: Food[]; hasHistory: boolean } {
+  const [earlierEntries] = useState(addedEntries);
+  const listFoods = (entries: Props['addedEntries']): Food[] =>
+    library
+      .listRepeatableFoods(listRecentEntries(entries))
+      .map(({ food }) => food);
+  const listedFoods = uniqBy(
+    [
+      ...listFoods(earlierEntries),
+      ...(recentFoods.length > 0
+        ? recentFoods.map(({ food }) => food)
+        : library.cache.listPopularFoods(POPULAR_FOOD_COUNT)),
+    ],
+    food => food.id,
+  );
+  const newFoods = differenceBy(
+    listFoods(addedEntries),
+    listedFoods,
+    food => food.id,
+  );
+  return {
+    recentFoods: [...newFoods, ...listedFoods],
+    hasHistory: recentFoods.length > 0 || earlierEntries.length > 0,
+  };
+}
+
 /** What Log food shows until something is typed. */
 export function SavedFoodLists({
   target,
@@ -39,17 +70,10 @@ export function SavedFoodLists({
   const { t } = useTranslation();
   const [selectedList, setSelectedList] =
     useState<(typeof LIST_NAMES)[number]>('recent');
-  const { library, recentFoods, favoriteFoods } = localFoods;
-  const hasHistory = recentFoods.length > 0;
-  const initialFoods = hasHistory
-    ? recentFoods.map(({ food }) => food)
-    : library.cache.listPopularFoods(POPULAR_FOOD_COUNT);
-  const newFoods = library
-    .listRepeatableFoods(listRecentEntries(addedEntries))
-    .map(({ food }) => food)
-    .filter(food => !initialFoods.some(({ id }) => id === food.id));
+  const { library, favoriteFoods } = localFoods;
+  const { recentFoods, hasHistory } = useRecentList(localFoods, addedEntries);
   const foods = {
-    recent: [...newFoods, ...initialFoods],
+    recent: recentFoods,
     favorites: favoriteFoods,
     custom: library.customFoods,
   }[selectedList];

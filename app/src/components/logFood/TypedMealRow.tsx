@@ -58,6 +58,40 @@ function TypedAmountSheet({
   );
 }
 
+/** A row that lacks its food or its amount. */
+function IncompleteRow({
+  item,
+  food,
+  ...rowProps
+}: Pick<TypedMatch, 'item' | 'food'> & {
+  trailing: ReactNode;
+  onPress: () => void;
+}): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <ListRow
+      leading={
+        food ? (
+          <FoodTile food={food} backgroundColor="warningContainer" />
+        ) : (
+          <Tile picture="magnifier" backgroundColor="warningContainer" />
+        )
+      }
+      title={food?.name ?? item.text}
+      subtitle={
+        <AppText variant="caption" color="warning">
+          {t(
+            food
+              ? 'logFood.typedMeal.missingAmount'
+              : 'logFood.typedMeal.unmatched',
+          )}
+        </AppText>
+      }
+      {...rowProps}
+    />
+  );
+}
+
 export function TypedMealRow({
   match: { item, food, amount },
   onChange,
@@ -99,24 +133,9 @@ export function TypedMealRow({
           onPress={() => setOpenSheet('amount')}
         />
       ) : (
-        <ListRow
-          leading={
-            food ? (
-              <FoodTile food={food} backgroundColor="warningContainer" />
-            ) : (
-              <Tile picture="magnifier" backgroundColor="warningContainer" />
-            )
-          }
-          title={food?.name ?? item.text}
-          subtitle={
-            <AppText variant="caption" color="warning">
-              {t(
-                food
-                  ? 'logFood.typedMeal.missingAmount'
-                  : 'logFood.typedMeal.unmatched',
-              )}
-            </AppText>
-          }
+        <IncompleteRow
+          item={item}
+          food={food}
           trailing={removeButton}
           onPress={() => setOpenSheet(food ? 'amount' : 'picker')}
         />

@@ -23,8 +23,8 @@ export function NutrientsCard({ nutrients, energyCaption }: Props): ReactNode {
     formatQuantity('g', grams, { decimalCount: grams < 100 ? 1 : 0 });
   return (
     <DarkCard style={styles.card}>
-      <Row justify="space-between" isWrapping>
-        <Column accessible>
+      <Row isWrapping>
+        <Column accessible style={styles.energy}>
           <AppText variant="title">
             {nutrients ? formatValue('energy', nutrients.kcal) : NO_VALUE}
           </AppText>
@@ -32,19 +32,25 @@ export function NutrientsCard({ nutrients, energyCaption }: Props): ReactNode {
             {energyCaption ?? getDisplay('energy').unitLabel}
           </AppText>
         </Column>
-        {MACROS.map(macro => (
-          <Column key={macro} accessible align="center">
-            <AppText variant="section" color={macro}>
-              {nutrients ? formatGrams(nutrients[macro]) : NO_VALUE}
-            </AppText>
-            <AppText variant="caption" color="textMuted">
-              {t(`common.nutrients.${macro}`)}
-            </AppText>
-          </Column>
-        ))}
+        <Row justify="space-between" style={styles.macros}>
+          {MACROS.map(macro => (
+            <Column key={macro} accessible align="center">
+              <AppText variant="section" color={macro}>
+                {nutrients ? formatGrams(nutrients[macro]) : NO_VALUE}
+              </AppText>
+              <AppText variant="caption" color="textMuted">
+                {t(`common.nutrients.${macro}`)}
+              </AppText>
+            </Column>
+          ))}
+        </Row>
       </Row>
     </DarkCard>
   );
 }
 
-const styles = StyleSheet.create({ card: { paddingVertical: 12 } });
+const styles = StyleSheet.create({
+  card: { paddingVertical: 12 },
+  energy: { flexGrow: 1 },
+  macros: { flexGrow: 2 },
+});

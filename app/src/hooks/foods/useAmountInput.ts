@@ -1,5 +1,6 @@
 import {
   AMOUNT_RANGE,
+  type Food,
   type FoodAmount,
   getTotalAmount,
   isValidAmount,
@@ -13,7 +14,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../context/FormatContext';
 import { formatRangeMessage } from '../../helpers/numberField.helper';
-
 import { useFoodLibrary } from './useFoodLibrary';
 
 export type AmountInput = {
@@ -29,8 +29,36 @@ export type AmountInput = {
   selectPortion: (portion: Portion | null) => void;
 };
 
+type AmountState = {
+  text: string;
+  count: number | null;
+  portion: Portion | null;
+};
+
 const UNIT_STEP = 10;
 const PORTION_STEP = 0.5;
+
+/** The next multiple of the step in `direction`. */
+function getSteppedCount(
+  count: number,
+  portion: Portion | null,
+  direction: -1 | 1,
+): number {
+  const step = portion ? PORTION_STEP : UNIT_STEP;
+  const roundToStep = direction === 1 ? Math.floor : Math.ceil;
+  return (roundToStep(count / step) + direction) * step;
+}
+
+/** Adds the portions that the copy of a food in an entry, an ingredient or a scan lacks. */
+function usePortions(food: Food, initialPortion: Portion | null): Portion[] {
+  const currentFood = useFoodLibrary().findFood(food.id);
+  const currentPortions =
+    currentFood?.unit === food.unit ? listPortions(currentFood) : [];
+  return uniqBy(
+    compact([...listPortions(food), initialPortion, ...currentPortions]),
+    ({ name }) => name,
+  );
+}
 
 /** The state of an amount that is typed in the food's unit or as a count of one of its portions. */
 export function useAmountInput({
@@ -39,19 +67,9 @@ export function useAmountInput({
 }: MeasuredFood): AmountInput {
   const { t } = useTranslation();
   const formatter = useFormat();
-  // The copy of a food in an entry, an ingredient or a scan lacks its portions.
-  const currentFood = useFoodLibrary().findFood(food.id);
-  const currentPortions =
-    currentFood?.unit === food.unit ? listPortions(currentFood) : [];
+  const portions = usePortions(food, initialAmount.portion);
   // The text of a count is rounded, so the count itself is kept until the user types.
-  const createState = ({
-    count,
-    portion,
-  }: FoodAmount): {
-    text: string;
-    count: number | null;
-    portion: Portion | null;
-  } => ({
+  const createState = ({ count, portion }: FoodAmount): AmountState => ({
     text: formatter.formatInput(portion ? 'count' : food.unit, count),
     count,
     portion,
@@ -75,14 +93,9 @@ export function useAmountInput({
   }
 
   function stepCount(direction: -1 | 1): void {
-    const step = portion ? PORTION_STEP : UNIT_STEP;
-    const roundToStep = direction === 1 ? Math.floor : Math.ceil;
-    const nextAmount = {
-      count: (roundToStep((count ?? 0) / step) + direction) * step,
-      portion,
-    };
-    if (nextAmount.count > 0) {
-      setState(createState(nextAmount));
+    const nextCount = getSteppedCount(count ?? 0, portion, direction);
+    if (nextCount > 0) {
+      setState(createState({ count: nextCount, portion }));
     }
   }
 
@@ -100,14 +113,7 @@ export function useAmountInput({
   return {
     text,
     portion,
-    portions: uniqBy(
-      compact([
-        ...listPortions(food),
-        initialAmount.portion,
-        ...currentPortions,
-      ]),
-      ({ name }) => name,
-    ),
+    portions,
     amount,
     error: amount ? undefined : getError(),
     isDirty: !isEqual(amount, initialAmount),

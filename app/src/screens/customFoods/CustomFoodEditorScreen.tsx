@@ -1,12 +1,6 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import {
-  convertCustomFood,
-  type Food,
-  formatBarcode,
-  getFoodKind,
-} from '@sorrel/domain';
+import { convertCustomFood, type Food, getFoodKind } from '@sorrel/domain';
 import { type ReactNode, useState } from 'react';
-import { FormProvider, useForm } from 'react-hook-form';
+import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { v4 as createUuid } from 'uuid';
 import { Button } from '../../components/Button';
@@ -17,15 +11,7 @@ import { Screen } from '../../components/layout/Screen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { SectionHeader } from '../../components/layout/SectionHeader';
 import { Notice } from '../../components/states/Notice';
-import { useFormat } from '../../context/FormatContext';
-import {
-  convertNutrientTexts,
-  createCustomFoodSchema,
-  type CustomFoodTexts,
-  type CustomFoodValues,
-  getInitialFoodTexts,
-  type LabelBasis,
-} from '../../helpers/customFoodForm.helper';
+import { useCustomFoodForm } from '../../hooks/foods/useCustomFoodForm';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useRecord } from '../../hooks/useRecords';
 import { useWriteRecords } from '../../hooks/useWriteRecords';
@@ -38,28 +24,51 @@ function getEditorMode(food?: Food): 'create' | 'edit' | 'correct' {
   return getFoodKind(food) === 'user' ? 'edit' : 'correct';
 }
 
+function DeleteFoodButton({
+  food: { id, name },
+  onDeleted,
+}: {
+  food: Pick<Food, 'id' | 'name'>;
+  onDeleted: () => void;
+}): ReactNode {
+  const { t } = useTranslation();
+  const writeRecords = useWriteRecords();
+
+  function deleteFood(): void {
+    const undoMessage = t('diary.deleted', { name });
+    if (
+      writeRecords([{ type: 'custom_food', id, data: null }], { undoMessage })
+    ) {
+      onDeleted();
+    }
+  }
+
+  return (
+    <Button
+      label={t('customFoods.delete')}
+      icon="trash-can-outline"
+      variant="dangerText"
+      onPress={deleteFood}
+    />
+  );
+}
+
 export function CustomFoodEditorScreen({
   navigation,
   route,
 }: MainScreenProps<'CustomFoodEditor'>): ReactNode {
-  const { target, food, name, barcode } = route.params;
+  const { target, food, barcode } = route.params;
   const { t } = useTranslation();
-  const context = { food, formatter: useFormat(), t };
   const writeRecords = useWriteRecords();
   const mode = getEditorMode(food);
   const [id] = useState(() =>
     food && mode === 'edit' ? food.id : createUuid(),
   );
   const storedFood = useRecord('custom_food', id);
-  const form = useForm<CustomFoodTexts, unknown, CustomFoodValues>({
-    defaultValues: {
-      ...getInitialFoodTexts(context, storedFood?.isPerServing),
-      ...(name && { name }),
-      ...(barcode && { barcode: formatBarcode(barcode) }),
-    },
-    resolver: (texts, ...options) =>
-      zodResolver(createCustomFoodSchema(texts, context))(texts, ...options),
-  });
+  const { form, changeBasis } = useCustomFoodForm(
+    route.params,
+    storedFood?.isPerServing,
+  );
   const { isDirty } = form.formState;
   const leaveScreen = useLeaveGuard(isDirty);
 
@@ -84,28 +93,6 @@ export function CustomFoodEditorScreen({
     }
   });
 
-  function changeBasis(changes: Partial<LabelBasis>): void {
-    const texts = form.getValues();
-    form.reset(
-      {
-        ...texts,
-        ...changes,
-        nutrients: convertNutrientTexts(texts, changes, context),
-      },
-      { keepDefaultValues: true },
-    );
-  }
-
-  function deleteFood(): void {
-    if (
-      writeRecords([{ type: 'custom_food', id, data: null }], {
-        undoMessage: t('diary.deleted', { name: food?.name }),
-      })
-    ) {
-      leaveScreen();
-    }
-  }
-
   return (
     <Screen
       header={
@@ -127,13 +114,8 @@ export function CustomFoodEditorScreen({
         <LabelFields onChangeBasis={changeBasis} />
         <PortionFields />
       </FormProvider>
-      {mode === 'edit' && (
-        <Button
-          label={t('customFoods.delete')}
-          icon="trash-can-outline"
-          variant="dangerText"
-          onPress={deleteFood}
-        />
+      {storedFood && mode === 'edit' && (
+        <DeleteFoodButton food={storedFood} onDeleted={() => leaveScreen()} />
       )}
     </Screen>
   );

@@ -242,6 +242,15 @@ describe('a typed meal', () => {
     ]);
   });
 
+  it('returns to a list that starts with the added food', async () => {
+    await openLogFood();
+    await fillField('Search foods', '2 eggs');
+
+    await pressControl('Add');
+
+    expect(screen.getAllByText(/^(Egg|Oats)$/)[0]).toHaveTextContent('Egg');
+  });
+
   it('leaves the unmatched text in the search field', async () => {
     await openLogFood();
     await fillField('Search foods', '2 eggs, dragon stew');

@@ -1,15 +1,5 @@
-import { type Food, getEntryFoodId } from '@sorrel/domain';
-import {
-  type ReactNode,
-  useCallback,
-  useDeferredValue,
-  useEffect,
-  useRef,
-  useState,
-} from 'react';
-import { useTranslation } from 'react-i18next';
-import { TextInput } from 'react-native';
-import { FoodSearchField } from '../../components/food/FoodSearchField';
+import { type Food, getEntryFoodId, type MeasuredFood } from '@sorrel/domain';
+import { type ReactNode, useCallback, useDeferredValue, useState } from 'react';
 import { Screen } from '../../components/layout/Screen';
 import { AddedSummary } from '../../components/logFood/AddedSummary';
 import { LogFoodHeader } from '../../components/logFood/LogFoodHeader';
@@ -20,29 +10,57 @@ import { SearchResults } from '../../components/logFood/SearchResults';
 import { PortionSheet } from '../../components/portion/PortionSheet';
 import { useAddedEntries } from '../../hooks/diary/useAddedEntries';
 import { useLocalFoods } from '../../hooks/foods/useLocalFoods';
-import type { LogTarget, MainScreenProps } from '../../types/routes/main.type';
+import type { MainScreenProps } from '../../types/routes/main.type';
+
+type SheetsProps = MainScreenProps<'LogFood'> & {
+  measureFood: (food: Food) => MeasuredFood;
+  onPortionAdded: () => void;
+};
+
+/** The route's parameters open these, so that other screens can too. */
+function LogFoodSheets({
+  navigation,
+  route,
+  measureFood,
+  onPortionAdded,
+}: SheetsProps): ReactNode {
+  const { initialAction, selectedFood, origin, ...target } = route.params;
+  const closeSheet = (): void => navigation.replaceParams(target);
+
+  if (initialAction === 'quickAdd') {
+    return <QuickAddSheet target={target} onClose={closeSheet} />;
+  }
+  return (
+    selectedFood && (
+      <PortionSheet
+        measuredFood={measureFood(selectedFood)}
+        target={target}
+        origin={origin}
+        onAdded={entryTarget => {
+          // The screen follows the entry, so that its check mark and Undo are in view.
+          navigation.setParams(entryTarget);
+          onPortionAdded();
+        }}
+        onClose={closeSheet}
+      />
+    )
+  );
+}
 
 export function LogFoodScreen({
   navigation,
   route,
 }: MainScreenProps<'LogFood'>): ReactNode {
-  const { t } = useTranslation();
-  const { date, meal, initialAction, selectedFood, origin } = route.params;
+  const { date, meal } = route.params;
   const target = { date, meal };
   const localFoods = useLocalFoods();
   const addedEntries = useAddedEntries(date);
   const mealEntries = addedEntries.filter(entry => entry.meal === meal);
-  const searchFieldRef = useRef<TextInput>(null);
   const [text, setText] = useState('');
   const query = useDeferredValue(text).trim();
 
-  useEffect(() => {
-    if (initialAction === 'search') {
-      searchFieldRef.current?.focus();
-      navigation.setParams({ initialAction: undefined });
-    }
-  }, [initialAction, navigation]);
-
+  const measureFood = (food: Food): MeasuredFood =>
+    localFoods.measureFood(food, addedEntries);
   const selectFood = useCallback(
     (food: Food) => navigation.setParams({ selectedFood: food }),
     [navigation],
@@ -51,7 +69,7 @@ export function LogFoodScreen({
   function renderFood(food: Food): ReactNode {
     return (
       <LogFoodRow
-        measuredFood={localFoods.measureFood(food, addedEntries)}
+        measuredFood={measureFood(food)}
         target={target}
         addedEntries={mealEntries.filter(
           entry => getEntryFoodId(entry) === food.id,
@@ -62,30 +80,17 @@ export function LogFoodScreen({
     );
   }
 
-  // The screen follows the entry, so that its check mark and Undo are in view.
-  function handlePortionAdded(entryTarget: LogTarget): void {
-    navigation.setParams(entryTarget);
-    setText('');
-  }
-
-  const closeSheet = (): void => navigation.replaceParams(target);
-
   return (
     <Screen
       isScrollable={false}
       hasFooterBar
       header={
         <LogFoodHeader
-          target={target}
-          onSelectMeal={nextMeal => navigation.setParams({ meal: nextMeal })}
-        >
-          <FoodSearchField
-            ref={searchFieldRef}
-            placeholder={t('logFood.search.placeholder')}
-            query={text}
-            onChangeQuery={setText}
-          />
-        </LogFoodHeader>
+          navigation={navigation}
+          route={route}
+          query={text}
+          onChangeQuery={setText}
+        />
       }
       footer={
         addedEntries.length > 0 && (
@@ -114,18 +119,12 @@ export function LogFoodScreen({
           onChangeQuery={setText}
         />
       )}
-      {selectedFood && (
-        <PortionSheet
-          measuredFood={localFoods.measureFood(selectedFood, addedEntries)}
-          target={target}
-          origin={origin}
-          onAdded={handlePortionAdded}
-          onClose={closeSheet}
-        />
-      )}
-      {initialAction === 'quickAdd' && (
-        <QuickAddSheet target={target} onClose={closeSheet} />
-      )}
+      <LogFoodSheets
+        navigation={navigation}
+        route={route}
+        measureFood={measureFood}
+        onPortionAdded={() => setText('')}
+      />
     </Screen>
   );
 }
