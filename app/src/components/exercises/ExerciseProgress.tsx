@@ -1,10 +1,4 @@
-import {
-  type Exercise,
-  type ExerciseMeasure,
-  findBestSet,
-  listPersonalRecords,
-  type SetMetric,
-} from '@sorrel/domain';
+import { type Exercise, listPersonalRecords } from '@sorrel/domain';
 import { type ReactNode, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../context/FormatContext';
@@ -23,14 +17,7 @@ import { SectionHeader } from '../layout/SectionHeader';
 import { Tile } from '../Picture';
 import { ProgressChart } from './ProgressChart';
 
-const MAX_CHART_POINT_COUNT = 30;
 const PAGE_SIZE = 10;
-const CHART_METRICS: Record<ExerciseMeasure, SetMetric> = {
-  load_reps: 'oneRepMaxKg',
-  reps: 'reps',
-  seconds: 'seconds',
-  load_seconds: 'loadKg',
-};
 
 function HistoryList({ history }: { history: LoggedExercise[] }): ReactNode {
   const { t } = useTranslation();
@@ -64,12 +51,13 @@ function HistoryList({ history }: { history: LoggedExercise[] }): ReactNode {
 }
 
 export function ExerciseProgress({
-  exercise: { id, name, measure },
+  exercise,
 }: {
   exercise: Exercise;
 }): ReactNode {
   const { t } = useTranslation();
   const { formatRecord } = useSetFormat();
+  const { id, name } = exercise;
   const history = useWorkoutQuery(
     useCallback(
       ({ database }) => listExerciseHistory(database, { exerciseId: id, name }),
@@ -77,18 +65,11 @@ export function ExerciseProgress({
     ),
   );
   const records = listPersonalRecords(history.flatMap(entry => entry.sets));
-  const metric = CHART_METRICS[measure];
-  const points = history
-    .slice(0, MAX_CHART_POINT_COUNT)
-    .flatMap(({ date, sets }) => {
-      const bestSet = findBestSet(sets, metric);
-      return bestSet ? { date, value: bestSet.value } : [];
-    });
 
   return (
     <>
       <SectionHeader title={t('exercises.progress.title')} />
-      <ProgressChart metric={metric} points={points.reverse()} />
+      <ProgressChart exercise={exercise} history={history} />
       <ListCard>
         {records.length === 0 && (
           <ListRow

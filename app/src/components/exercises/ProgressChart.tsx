@@ -1,133 +1,120 @@
 import {
-  countDaysBetween,
+  type Exercise,
+  type ExerciseMeasure,
+  findBestSet,
+  isContinuousExercise,
   type LocalDate,
+  type PersonalRecord,
   type SetMetric,
 } from '@sorrel/domain';
+import { secondsInMinute } from 'date-fns/constants';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import Svg, { Circle, Polygon, Polyline } from 'react-native-svg';
-import { useFormat } from '../../context/FormatContext';
-import { useTheme } from '../../context/ThemeContext';
+import { StyleSheet } from 'react-native';
+import { type Formatter, useFormat } from '../../context/FormatContext';
+import { getValueRange } from '../../helpers/chart.helper';
 import { joinDetails } from '../../helpers/workoutFormat.helper';
 import { useSetFormat } from '../../hooks/exercises/useSetFormat';
+import type { LoggedExercise } from '../../storage/workoutQueries';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
-import { Row } from '../layout/Stack';
+import { LineChart } from '../charts/LineChart';
+import { Column } from '../layout/Stack';
 
-type ProgressPoint = { date: LocalDate; value: number };
-/** `points` are oldest first. */
-type Props = { metric: SetMetric; points: ProgressPoint[] };
+/** `history` is newest first. */
+type Props = { exercise: Exercise; history: LoggedExercise[] };
+type DatedResult = PersonalRecord & { date: LocalDate };
 
-const CHART_HEIGHT = 110;
-const INSET = 6;
+const MAX_POINT_COUNT = 60;
+/** Keeps the axis labels whole numbers. */
+const MIN_VALUE_SPAN = 4;
+const CHART_METRICS: Record<ExerciseMeasure, SetMetric> = {
+  load_reps: 'oneRepMaxKg',
+  reps: 'reps',
+  seconds: 'seconds',
+  load_seconds: 'loadKg',
+};
 
-function ProgressLine({
-  points,
-  startDate,
-  endDate,
-}: Pick<Props, 'points'> & {
-  startDate: LocalDate;
-  endDate: LocalDate;
-}): ReactNode {
-  const { colors } = useTheme();
-  const [width, setWidth] = useState(0);
-  const values = points.map(point => point.value);
-  const maxValue = Math.max(...values);
-  // The lowest point stays a fifth above the baseline.
-  const valueSpan = (maxValue - Math.min(...values)) * 1.25 || 1;
-  const dayCount = countDaysBetween(startDate, endDate) || 1;
-  const positions = points.map(({ date, value }) => ({
-    x:
-      INSET +
-      (countDaysBetween(startDate, date) / dayCount) * (width - 2 * INSET),
-    y: INSET + ((maxValue - value) / valueSpan) * (CHART_HEIGHT - INSET),
-  }));
-  const line = positions.map(({ x, y }) => `${x},${y}`).join(' ');
-
-  return (
-    <View
-      onLayout={event => setWidth(event.nativeEvent.layout.width)}
-      style={styles.chart}
-    >
-      <Svg width="100%" height={CHART_HEIGHT}>
-        <Polygon
-          points={`${INSET},${CHART_HEIGHT} ${line} ${width - INSET},${CHART_HEIGHT}`}
-          fill={colors.brand}
-          fillOpacity={0.12}
-        />
-        <Polyline
-          points={line}
-          fill="none"
-          stroke={colors.primary}
-          strokeWidth={2.5}
-          strokeLinejoin="round"
-        />
-        {positions.map(({ x, y }, index) => (
-          <Circle
-            key={index}
-            cx={x}
-            cy={y}
-            r={3.5}
-            fill={colors.surface}
-            stroke={colors.primary}
-            strokeWidth={2}
-          />
-        ))}
-      </Svg>
-    </View>
-  );
+/** The best set of each of the latest workouts, oldest first. */
+function listResults({ exercise, history }: Props): DatedResult[] {
+  return history
+    .slice(0, MAX_POINT_COUNT)
+    .flatMap(({ date, sets }) => {
+      const bestSet = findBestSet(sets, CHART_METRICS[exercise.measure]);
+      return bestSet ? { ...bestSet, date } : [];
+    })
+    .reverse();
 }
 
-export function ProgressChart({ metric, points }: Props): ReactNode {
+function getAxisValue(
+  { metric, value }: PersonalRecord,
+  exercise: Exercise,
+  { getDisplay }: Formatter,
+): number {
+  switch (metric) {
+    case 'reps':
+      return value;
+    case 'seconds':
+      return isContinuousExercise(exercise) ? value / secondsInMinute : value;
+    default:
+      return getDisplay('load').convertToDisplay(value);
+  }
+}
+
+export function ProgressChart(props: Props): ReactNode {
   const { t } = useTranslation();
-  const { formatDate } = useFormat();
-  const { formatRecord } = useSetFormat();
-  const [firstPoint] = points;
-  const lastPoint = points.at(-1);
-  if (!firstPoint || !lastPoint || firstPoint.date === lastPoint.date) {
+  const formatter = useFormat();
+  const { formatRecord, formatSet } = useSetFormat();
+  const [selectedDate, setSelectedDate] = useState<LocalDate | null>(null);
+  const results = listResults(props);
+  const [first] = results;
+  const last = results.at(-1);
+  if (!first || !last || first.date === last.date) {
     return null;
   }
-  const title = t(`exercises.metrics.${metric}`);
-  const describePoint = ({ date, value }: ProgressPoint): string =>
-    joinDetails(
-      formatDate(date, 'dayShortMonth'),
-      formatRecord({ metric, value }),
-    );
+
+  const title = t(`exercises.metrics.${last.metric}`);
+  const shown = results.find(({ date }) => date === selectedDate) ?? last;
+  const formatDay = ({ date }: DatedResult): string =>
+    formatter.formatDate(date, 'withYear');
+  const points = results.map(result => {
+    const value = getAxisValue(result, props.exercise, formatter);
+    return { date: result.date, value, lineValue: value };
+  });
+  const values = points.map(point => point.value);
 
   return (
-    <Card
-      accessible
-      role="img"
-      aria-label={t('exercises.progress.chartSummary', {
-        title,
-        first: describePoint(firstPoint),
-        last: describePoint(lastPoint),
-      })}
-    >
-      <AppText variant="caption" color="textMuted">
-        {title}
-      </AppText>
-      <AppText variant="heading">
-        {formatRecord({ metric, value: lastPoint.value })}
-      </AppText>
-      <ProgressLine
-        points={points}
-        startDate={firstPoint.date}
-        endDate={lastPoint.date}
+    <Card style={styles.card}>
+      <Column accessible aria-live="polite">
+        <AppText variant="caption" color="textMuted">
+          {title}
+        </AppText>
+        <AppText variant="heading">{formatRecord(shown)}</AppText>
+        <AppText variant="small" color="textMuted">
+          {joinDetails(
+            shown.metric === 'oneRepMaxKg' && formatSet(shown.set),
+            formatDay(shown),
+          )}
+        </AppText>
+      </Column>
+      <LineChart
+        series={{
+          points,
+          endDate: last.date,
+          valueRange: getValueRange(values, MIN_VALUE_SPAN),
+        }}
+        summary={t('exercises.progress.chartSummary', {
+          title,
+          first: joinDetails(formatDay(first), formatRecord(first)),
+          last: joinDetails(formatDay(last), formatRecord(last)),
+        })}
+        selectedDate={selectedDate}
+        onSelect={setSelectedDate}
       />
-      <Row justify="space-between">
-        <AppText variant="caption" color="textMuted">
-          {describePoint(firstPoint)}
-        </AppText>
-        <AppText variant="caption" color="textMuted">
-          {describePoint(lastPoint)}
-        </AppText>
-      </Row>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  chart: { height: CHART_HEIGHT, marginVertical: 6 },
+  card: { gap: 10 },
 });

@@ -21,7 +21,7 @@ import { Icon } from '../Icon';
 import { Column, Row } from '../layout/Stack';
 import { Picture } from '../Picture';
 import { Touchable } from '../Touchable';
-import { TrendLine } from './TrendLine';
+import { TrendLine } from '../charts/TrendLine';
 import { WeightFigure } from './WeightFigure';
 
 const SPARKLINE_ENTRY_COUNT = 30;

@@ -1,10 +1,8 @@
 import {
   addDays,
-  convertFromMetric,
   countDaysBetween,
   type LocalDate,
   type NumberRange,
-  type Units,
 } from '@sorrel/domain';
 import { range } from 'es-toolkit';
 import type { TextAnchor } from 'react-native-svg';
@@ -14,30 +12,29 @@ import {
   listTicks,
 } from '../../helpers/chart.helper';
 import type { DateStyle } from '../../helpers/dateFormat.helper';
-import type { TrendEntry } from '../../storage/weightHistory';
 
-type LayoutInputs = {
-  entries: TrendEntry[];
-  goalWeightKg: number | null;
-  unit: Units['weight'];
-  today: LocalDate;
-  width: number;
+/** Values are in the unit that the axis shows. */
+export type LineSeries = {
+  /** At least one, oldest first. Each is a dot at `value`, and the line passes through `lineValue`. */
+  points: { date: LocalDate; value: number; lineValue: number }[];
+  /** The date axis extends at least to this date. */
+  endDate: LocalDate;
+  valueRange: NumberRange;
+  goalValue?: number;
 };
 
-export type WeightPoint = {
+export type PlotPoint = {
   date: LocalDate;
   x: number;
-  scaleY: number;
-  trendY: number;
+  y: number;
+  lineY: number;
 };
 
-export type WeightLayout = {
+export type LineLayout = {
   width: number;
   plotWidth: number;
-  points: WeightPoint[];
-  /** `null` without a goal, or when including it would flatten the entries. */
+  points: PlotPoint[];
   goalY: number | null;
-  /** Values are in the user's unit. */
   valueTicks: { value: number; y: number }[];
   dateTicks: { date: LocalDate; x: number; anchor: TextAnchor }[];
   dateStyle: DateStyle;
@@ -46,7 +43,6 @@ export type WeightLayout = {
 export const PLOT_HEIGHT = 168;
 const PLOT_PADDING = 8;
 const VALUE_AXIS_WIDTH = 26;
-const MIN_SPAN_KG = 3.2;
 const MAX_DATE_INTERVAL_COUNT = 3;
 const MAX_DAY_LABEL_SPAN_DAY_COUNT = 200;
 
@@ -69,38 +65,22 @@ function listDayTicks({
   ];
 }
 
-function isNearRange(value: number, { min, max }: NumberRange): boolean {
-  return Math.max(min - value, value - max) <= (max - min) / 2;
-}
-
-export function calculateWeightLayout(inputs: LayoutInputs): WeightLayout {
-  const { entries, goalWeightKg, unit, today, width } = inputs;
+export function calculateLineLayout(
+  { points, endDate, valueRange, goalValue }: LineSeries,
+  width: number,
+): LineLayout {
   const plotWidth = width - VALUE_AXIS_WIDTH;
-  // Day 0 is today.
-  const days = [0, ...entries.map(({ date }) => countDaysBetween(today, date))];
+  // Day 0 is `endDate`.
+  const days = [
+    0,
+    ...points.map(({ date }) => countDaysBetween(endDate, date)),
+  ];
   const dayRange = getValueRange(days, 0);
   const getX = createScale(
     getValueRange(days, 1),
     PLOT_PADDING,
     plotWidth - PLOT_PADDING,
   );
-
-  const { min, max } = getValueRange(
-    entries.flatMap(entry => [entry.kg, entry.trendKg]),
-    MIN_SPAN_KG,
-  );
-  const isGoalShown =
-    goalWeightKg !== null && isNearRange(goalWeightKg, { min, max });
-  const valueRange = {
-    min: convertFromMetric(
-      isGoalShown ? Math.min(min, goalWeightKg) : min,
-      unit,
-    ),
-    max: convertFromMetric(
-      isGoalShown ? Math.max(max, goalWeightKg) : max,
-      unit,
-    ),
-  };
   const getY = createScale(
     valueRange,
     PLOT_HEIGHT - PLOT_PADDING,
@@ -110,16 +90,16 @@ export function calculateWeightLayout(inputs: LayoutInputs): WeightLayout {
   return {
     width,
     plotWidth,
-    points: entries.map(({ date, kg, trendKg }) => ({
+    points: points.map(({ date, value, lineValue }) => ({
       date,
-      x: getX(countDaysBetween(today, date)),
-      scaleY: getY(convertFromMetric(kg, unit)),
-      trendY: getY(convertFromMetric(trendKg, unit)),
+      x: getX(countDaysBetween(endDate, date)),
+      y: getY(value),
+      lineY: getY(lineValue),
     })),
-    goalY: isGoalShown ? getY(convertFromMetric(goalWeightKg, unit)) : null,
+    goalY: goalValue === undefined ? null : getY(goalValue),
     valueTicks: listTicks(valueRange).map(value => ({ value, y: getY(value) })),
     dateTicks: listDayTicks(dayRange).map(({ day, anchor }) => ({
-      date: addDays(today, day),
+      date: addDays(endDate, day),
       x: getX(day),
       anchor,
     })),
