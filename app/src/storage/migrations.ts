@@ -1,6 +1,7 @@
 import type { SqlDatabase } from '../types/device.type';
 import { HEALTH_CONNECT_TABLES } from './healthConnect/healthConnectTables';
 import { runInTransaction } from './runInTransaction';
+import { WORKOUT_TABLES } from './workoutTables';
 
 /** The statements of one schema version. Append new versions; never edit a released one. */
 type Migration = string[];
@@ -25,9 +26,7 @@ export const USER_MIGRATIONS: Migration[] = [
     'CREATE INDEX records_by_date ON records (type, date, id)',
     'CREATE INDEX records_by_sync_state ON records (sync_state)',
     ...HEALTH_CONNECT_TABLES,
-    `CREATE INDEX workouts_by_state
-       ON records (type, json_extract(data, '$.state'), date, json_extract(data, '$.startedAt'))
-       WHERE type = 'workout'`,
+    ...WORKOUT_TABLES,
     `CREATE TABLE cached_foods (
        id TEXT PRIMARY KEY,
        is_common INTEGER NOT NULL,

@@ -1,5 +1,6 @@
 import { buildWorkout, buildWorkoutExercise } from '@sorrel/domain/test';
 import { createMemoryStorage } from '../../test/memoryStorage';
+import { RecordStore } from './RecordStore';
 import { listExerciseHistory, listWorkouts } from './workoutQueries';
 
 const benchPress = buildWorkoutExercise('bench-press', [
@@ -51,6 +52,27 @@ it('lists an exercise only from done workouts', async () => {
 });
 
 it.each([
+  ['deleted', null, 0],
+  ['saved again', buildWorkout({ state: 'done', exercises: [benchPress] }), 1],
+])('follows a workout that is %s', async (_name, data, expectedCount) => {
+  const database = await createDatabase({ w1: { exercises: [benchPress] } });
+
+  new RecordStore(database, Date.now).writeRecords([
+    { type: 'workout', id: 'w1', data },
+  ]);
+
+  expect(listExerciseHistory(database, benchPress)).toHaveLength(expectedCount);
+});
+
+it('keeps no exercise entry after its workout row is removed', async () => {
+  const database = await createDatabase({ w1: { exercises: [benchPress] } });
+
+  database.execute('DELETE FROM records');
+
+  expect(listExerciseHistory(database, benchPress)).toEqual([]);
+});
+
+it.each([
   ['matches a renamed exercise', { name: 'Flat bench' }, 1],
   ['matches an entry with the name and no id', { exerciseId: null }, 1],
   ['excludes another exercise with the same name', { exerciseId: 'custom' }, 0],
@@ -65,16 +87,18 @@ it.each([
 it.each([
   [
     'listWorkouts',
+    'workouts_by_state',
     database =>
       listWorkouts(database, { state: 'done', isNewestFirst: true, limit: 30 }),
   ],
   [
     'listExerciseHistory',
+    'logged_exercises_by_exercise',
     database => listExerciseHistory(database, benchPress, { limit: 1 }),
   ],
 ])(
-  '%s reads the state index in order, without a sort',
-  async (_name, runQuery) => {
+  '%s reads %s in order, without a sort',
+  async (_name, indexName, runQuery) => {
     const database = await createDatabase({});
     const execute = jest.fn(() => []);
     runQuery({ execute });
@@ -84,7 +108,7 @@ it.each([
       database.execute(`EXPLAIN QUERY PLAN ${sql}`, values),
     );
 
-    expect(plan).toContain('workouts_by_state');
+    expect(plan).toContain(indexName);
     expect(plan).not.toContain('TEMP B-TREE');
   },
 );

@@ -1,9 +1,10 @@
-import type {
-  DateRange,
-  ExerciseReference,
-  LocalDate,
-  Workout,
-  WorkoutExercise,
+import {
+  type DateRange,
+  type ExerciseReference,
+  findCatalogExercise,
+  type LocalDate,
+  type Workout,
+  type WorkoutExercise,
 } from '@sorrel/domain';
 import type { SqlDatabase } from '../types/device.type';
 
@@ -25,6 +26,9 @@ const LAST_DATE = '9999-12-31';
 // SQLite uses the `workouts_by_state` index only for these exact expressions.
 const STATE = "json_extract(data, '$.state')";
 const STARTED_AT = "json_extract(data, '$.startedAt')";
+
+const SELECT_LOGGED_EXERCISES =
+  'SELECT workout_id AS workoutId, date, started_at, data AS json FROM logged_exercises';
 
 /** Sorted by date, then start time. The cost depends on the rows returned, not on the size of the history. */
 export function listWorkouts(
@@ -62,19 +66,22 @@ export function findRunningWorkout(
 /** The exercise's entries in done workouts, newest first. Names are compared when either side has no id. */
 export function listExerciseHistory(
   database: SqlDatabase,
-  { exerciseId, name }: ExerciseReference,
+  reference: ExerciseReference,
   { end = LAST_DATE, limit = -1 }: Pick<WorkoutQuery, 'end' | 'limit'> = {},
 ): LoggedExercise[] {
-  // `instr` skips most workouts without parsing their JSON.
+  const exerciseId = findCatalogExercise(reference)?.id ?? reference.exerciseId;
+  // Unlike OR, UNION ALL lets SQLite read both index ranges in order.
   return database
     .execute<{ workoutId: string; date: LocalDate; json: string }>(
-      `SELECT records.id AS workoutId, date, exercise.value AS json
-       FROM records, json_each(data, '$.exercises') AS exercise
-       WHERE records.type = 'workout' AND ${STATE} = 'done' AND date <= ?3
-         AND (instr(data, json_quote(?1)) OR instr(data, json_quote(?2)))
-         AND coalesce(exercise.value ->> 'exerciseId' = ?1, exercise.value ->> 'name' = ?2)
-       ORDER BY date DESC, ${STARTED_AT} DESC LIMIT ?4`,
-      [exerciseId, name, end, limit],
+      `${SELECT_LOGGED_EXERCISES} WHERE exercise_id = ?1 AND date <= ?3
+       UNION ALL
+       ${SELECT_LOGGED_EXERCISES} WHERE exercise_id IS NULL AND date <= ?3 AND data ->> 'name' = ?2
+       ORDER BY date DESC, started_at DESC LIMIT ?4`,
+      [exerciseId, reference.name, end, limit],
     )
-    .map(({ json, ...workout }) => ({ ...JSON.parse(json), ...workout }));
+    .map(({ workoutId, date, json }) => ({
+      workoutId,
+      date,
+      ...JSON.parse(json),
+    }));
 }
