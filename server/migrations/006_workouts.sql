@@ -13,7 +13,7 @@ CREATE TABLE workouts (
   origin text NOT NULL CHECK (origin IN ('manual', 'coach', 'program', 'health_connect')),
   started_at timestamptz,
   source_app text,
-  planned_date date,
+  plan jsonb,
   notes text,
   PRIMARY KEY (user_id, id)
 );

@@ -10,7 +10,7 @@ export type EditorOptions = {
   /** Present only in a workout in progress, whose sets can be completed. */
   log?: {
     workoutId: string;
-    onSetCompleted: (exercise: WorkoutExercise) => void;
+    onSetCompleted: (restSeconds: number) => void;
   };
   /** The latest date that counts as "last time", when a past workout is edited. */
   historyEndDate?: LocalDate;

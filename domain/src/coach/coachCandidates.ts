@@ -1,9 +1,17 @@
-import { groupBy, intersection, isSubset, orderBy, sortBy } from 'es-toolkit';
+import {
+  groupBy,
+  intersection,
+  isSubset,
+  orderBy,
+  sortBy,
+  uniq,
+} from 'es-toolkit';
 import { addDays } from '../dates/localDate.ts';
 import { EXERCISE_CATALOG } from '../training/catalog/index.ts';
 import {
   type CatalogExercise,
   listMuscleGroups,
+  type MovementPattern,
   type MuscleGroup,
   TRAINING_LEVELS,
 } from '../training/exercise.ts';
@@ -50,28 +58,57 @@ function interleaveGroups<Item>(groups: Item[][]): Item[] {
   return sortBy(rankedItems, ['rank']).map(({ item }) => item);
 }
 
-/** Cycles through the goal's patterns, preferring loaded exercises, then familiar ones, then harder bodyweight ones. */
-function rankExercises({ request, history }: CoachContext): CatalogExercise[] {
+export function isCompoundExercise({ pattern }: CatalogExercise): boolean {
+  return COMPOUND_PATTERNS.includes(pattern);
+}
+
+/** The criteria are in order of precedence; the catalog's order breaks ties. */
+function listPreferredExercises({
+  request,
+  history,
+}: CoachContext): CatalogExercise[] {
   const familiarExercises = new Set(listStrengthExercises(history));
-  const preferredExercises = orderBy(
+  const isHeavy = GOAL_RULES[request.goal].barbellLift !== null;
+  // Without a load to raise, only a harder variation makes an exercise harder.
+  const getDifficulty = ({
+    measure,
+    pattern,
+    level,
+  }: CatalogExercise): number =>
+    (isHeavy && measure === 'reps') || pattern === 'interval'
+      ? TRAINING_LEVELS.indexOf(level)
+      : 0;
+
+  return orderBy(
     listAvailableExercises(request),
     [
-      exercise => Number(exercise.measure === 'load_reps'),
+      ({ measure }) => Number(measure === 'load_reps'),
+      ({ equipment }) => Number(isHeavy || !equipment.includes('barbell')),
       exercise => Number(familiarExercises.has(exercise)),
-      exercise =>
-        exercise.measure === 'reps'
-          ? TRAINING_LEVELS.indexOf(exercise.level)
-          : 0,
+      getDifficulty,
+      ({ category, equipment }) =>
+        Number(category === 'strength' && equipment.length > 0),
     ],
     ['desc'],
   );
-  const exercisesByPattern = groupBy(
-    preferredExercises,
-    exercise => exercise.pattern,
-  );
-  return interleaveGroups(
-    GOAL_RULES[request.goal].patterns.map(
-      pattern => exercisesByPattern[pattern] ?? [],
+}
+
+/** Cycles through the goal's patterns. */
+function rankExercises(context: CoachContext): CatalogExercise[] {
+  const exercisesByPattern: Partial<
+    Record<MovementPattern, CatalogExercise[]>
+  > = groupBy(listPreferredExercises(context), exercise => exercise.pattern);
+  const { horizontal_pull: rows = [], vertical_pull: pullUps } =
+    exercisesByPattern;
+  // A row without equipment is a light floor exercise, so a pull-up replaces it.
+  if (pullUps && rows.every(({ equipment }) => equipment.length === 0)) {
+    exercisesByPattern.horizontal_pull = pullUps;
+  }
+  return uniq(
+    interleaveGroups(
+      GOAL_RULES[context.request.goal].patterns.map(
+        pattern => exercisesByPattern[pattern] ?? [],
+      ),
     ),
   );
 }
@@ -94,10 +131,7 @@ export function selectCoachCandidates(context: CoachContext): CoachCandidates {
       exercise =>
         intersection(listMuscleGroups([exercise]), restingGroups).length === 0,
     );
-    const compoundExercises = exercises.filter(({ pattern }) =>
-      COMPOUND_PATTERNS.includes(pattern),
-    );
-    if (compoundExercises.length >= MIN_COMPOUND_COUNT) {
+    if (exercises.filter(isCompoundExercise).length >= MIN_COMPOUND_COUNT) {
       return { exercises, restingGroups };
     }
   }

@@ -94,6 +94,16 @@ it('starts with a warm-up', () => {
   });
 });
 
+it('has an exercise with at least two working sets', () => {
+  assertForAllDrafts(({ exercises }) => {
+    const setCounts = exercises.map(
+      ({ sets }) => sets.filter(set => !set.isWarmUp).length,
+    );
+
+    expect(Math.max(...setCounts)).toBeGreaterThanOrEqual(2);
+  });
+});
+
 it('has an estimated duration within 10% of the request', () => {
   assertForAllDrafts(({ exercises, durationMin }, { minutes }) => {
     expect(

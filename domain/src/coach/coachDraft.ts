@@ -1,6 +1,8 @@
-import { uniq } from 'es-toolkit';
+import { partition, uniq } from 'es-toolkit';
 import { z } from 'zod';
 import { getCatalogExercise } from '../training/catalog/index.ts';
+import type { CatalogExercise } from '../training/exercise.ts';
+import { findCatalogExercise } from '../training/exerciseFinder.ts';
 import { createPlannedWorkout } from '../training/workoutTransitions.ts';
 import {
   type CoachContext,
@@ -10,6 +12,7 @@ import {
 } from './coach.ts';
 import {
   type CoachCandidates,
+  isCompoundExercise,
   selectCoachCandidates,
 } from './coachCandidates.ts';
 import { GOAL_RULES } from './goalRules.data.ts';
@@ -26,13 +29,30 @@ type CoachAnswer = { exerciseIds: string[]; reason: string };
 /** Keeps the prompt within a small model's context. */
 const MAX_CANDIDATE_COUNT = 48;
 
+/** The candidates that fit the time. A session with heavy lifts has its compound exercises first. */
+function selectStandardExercises(
+  candidates: CatalogExercise[],
+  context: CoachContext,
+): CatalogExercise[] {
+  const exercises = buildMainBlock(candidates, context).flatMap(
+    exercise => findCatalogExercise(exercise) ?? [],
+  );
+  return GOAL_RULES[context.request.goal].barbellLift
+    ? partition(exercises, isCompoundExercise).flat()
+    : exercises;
+}
+
 export function createCoachTask(context: CoachContext): CoachTask {
-  const candidates = selectCoachCandidates(context);
+  const { exercises, restingGroups } = selectCoachCandidates(context);
+  const standardExercises = selectStandardExercises(exercises, context);
   return {
-    exercises: candidates.exercises.slice(0, MAX_CANDIDATE_COUNT),
-    restingGroups: candidates.restingGroups,
+    exercises: uniq([...standardExercises, ...exercises]).slice(
+      0,
+      MAX_CANDIDATE_COUNT,
+    ),
+    restingGroups,
     request: context.request,
-    exerciseCount: buildMainBlock(candidates.exercises, context).length,
+    exerciseCount: standardExercises.length,
   };
 }
 

@@ -7,6 +7,8 @@ type GoalRule = {
   /** The standard session cycles through these in order. */
   patterns: MovementPattern[];
   setCount: number;
+  /** `null` for a goal whose rests are too short for heavy lifts. */
+  barbellLift: { reps: number; restSeconds: number } | null;
   loadedReps: number;
   bodyweightReps: number;
   timedSetSeconds: number;
@@ -24,10 +26,11 @@ export const GOAL_RULES: Record<CoachGoal, GoalRule> = {
     standardReason: 'Big movements first, with few reps and long rests so that every set is a strong one.',
     patterns: [...COMPOUND_PATTERNS, 'core', 'carry'],
     setCount: 4,
-    loadedReps: 5,
+    barbellLift: { reps: 5, restSeconds: 180 },
+    loadedReps: 8,
     bodyweightReps: 8,
     timedSetSeconds: 30,
-    restSeconds: 120,
+    restSeconds: 90,
     maxExerciseCount: 9,
     setTimeShare: 1,
   },
@@ -36,6 +39,7 @@ export const GOAL_RULES: Record<CoachGoal, GoalRule> = {
     standardReason: 'Big movements first, then smaller ones. End each set with one or two reps to spare.',
     patterns: [...COMPOUND_PATTERNS, 'upper_isolation', 'lower_isolation', 'core'],
     setCount: 3,
+    barbellLift: { reps: 8, restSeconds: 120 },
     loadedReps: 10,
     bodyweightReps: 12,
     timedSetSeconds: 40,
@@ -48,6 +52,7 @@ export const GOAL_RULES: Record<CoachGoal, GoalRule> = {
     standardReason: 'Strength work with short rests keeps your pulse up and looks after your muscle.',
     patterns: ['squat', 'horizontal_push', 'interval', 'horizontal_pull', 'hinge', 'core', 'lunge', 'vertical_push'],
     setCount: 3,
+    barbellLift: null,
     loadedReps: 12,
     bodyweightReps: 12,
     timedSetSeconds: 40,
@@ -60,6 +65,7 @@ export const GOAL_RULES: Record<CoachGoal, GoalRule> = {
     standardReason: 'Long sets and short rests build stamina. Choose a pace that you can hold to the end.',
     patterns: ['interval', 'squat', 'horizontal_push', 'horizontal_pull', 'lunge', 'core'],
     setCount: 3,
+    barbellLift: null,
     loadedReps: 15,
     bodyweightReps: 15,
     timedSetSeconds: 45,
@@ -72,6 +78,7 @@ export const GOAL_RULES: Record<CoachGoal, GoalRule> = {
     standardReason: 'Slow holds from hips to shoulders. Breathe evenly and ease off before anything hurts.',
     patterns: ['stretch'],
     setCount: 2,
+    barbellLift: null,
     loadedReps: 8,
     bodyweightReps: 8,
     timedSetSeconds: 60,

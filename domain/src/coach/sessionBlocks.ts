@@ -12,15 +12,15 @@ import { createSets, createWorkoutExercise } from '../training/workoutSets.ts';
 import type { CoachContext, CoachRequest } from './coach.ts';
 import { listAvailableExercises } from './coachCandidates.ts';
 import { GOAL_RULES } from './goalRules.data.ts';
-import { suggestLoadKg } from './suggestLoadKg.ts';
+import {
+  MIN_SET_COUNT,
+  prescribeExercise,
+  SHORT_SESSION_MINUTES,
+} from './prescribeExercise.ts';
 
 const SESSION_MINUTES_PER_WARM_UP = 13;
-const MAX_WARM_UP_COUNT = 5;
+const MAX_WARM_UP_COUNT = 3;
 const WARM_UP_SECONDS = 60;
-const MIN_SET_COUNT = 2;
-const MAX_BEGINNER_SET_COUNT = 3;
-const SHORT_SESSION_MINUTES = 20;
-const LONG_SESSION_MINUTES = 75;
 const MIN_CONTINUOUS_MINUTES = 5;
 const STRETCH_SECONDS = { min: 30, max: 90, step: 5 };
 
@@ -42,38 +42,21 @@ function buildWarmUp(request: CoachRequest): WorkoutExercise[] {
     );
 }
 
-function getSetCount({ goal, minutes, level }: CoachRequest): number {
-  if (minutes <= SHORT_SESSION_MINUTES) {
-    return MIN_SET_COUNT;
+/** Removes sets until `exercise` takes at most `maxSeconds`. Returns `null` when too few would remain. */
+function fitExercise(
+  exercise: WorkoutExercise,
+  maxSeconds: number,
+): WorkoutExercise | null {
+  if (estimateDurationSeconds([exercise]) <= maxSeconds) {
+    return exercise;
   }
-  const setCount =
-    GOAL_RULES[goal].setCount + (minutes >= LONG_SESSION_MINUTES ? 1 : 0);
-  return level === 'beginner'
-    ? Math.min(setCount, MAX_BEGINNER_SET_COUNT)
-    : setCount;
+  const workingSets = exercise.sets.filter(set => !set.isWarmUp);
+  return workingSets.length > MIN_SET_COUNT
+    ? fitExercise({ ...exercise, sets: exercise.sets.slice(0, -1) }, maxSeconds)
+    : null;
 }
 
-function prescribeExercise(
-  exercise: CatalogExercise,
-  context: CoachContext,
-): WorkoutExercise {
-  const { loadedReps, bodyweightReps, timedSetSeconds, restSeconds } =
-    GOAL_RULES[context.request.goal];
-  const reps = {
-    load_reps: loadedReps,
-    reps: bodyweightReps,
-    seconds: null,
-    load_seconds: null,
-  }[exercise.measure];
-  const sets = createSets(getSetCount(context.request), {
-    reps,
-    seconds: reps === null ? timedSetSeconds : null,
-    loadKg: suggestLoadKg(exercise, reps, context),
-  });
-  return createWorkoutExercise(exercise, sets, restSeconds);
-}
-
-/** Takes `exercises` in order while they fit the time; the last may get fewer sets. */
+/** Takes `exercises` in order, skipping those that no longer fit the time. */
 export function buildMainBlock(
   exercises: readonly CatalogExercise[],
   context: CoachContext,
@@ -86,14 +69,13 @@ export function buildMainBlock(
 
   const block: WorkoutExercise[] = [];
   for (const exercise of exercises.slice(0, maxExerciseCount)) {
-    const prescription = prescribeExercise(exercise, context);
-    while (estimateDurationSeconds([...block, prescription]) > budgetSeconds) {
-      if (prescription.sets.length === MIN_SET_COUNT) {
-        return block;
-      }
-      prescription.sets.pop();
+    const prescription = fitExercise(
+      prescribeExercise(exercise, context),
+      budgetSeconds - estimateDurationSeconds(block),
+    );
+    if (prescription) {
+      block.push(prescription);
     }
-    block.push(prescription);
   }
   return block;
 }

@@ -1,3 +1,4 @@
+import { BARBELL_SETS, hasStandardBar } from '../training/barbellPlates.ts';
 import type { CatalogExercise } from '../training/exercise.ts';
 import { findCatalogExercise } from '../training/exerciseFinder.ts';
 import {
@@ -5,13 +6,32 @@ import {
   findBestSet,
 } from '../training/personalRecords.ts';
 import { SET_FIELD_RANGES } from '../training/workout.ts';
-import { roundTo } from '../units/roundTo.ts';
 import { convertFromMetric, convertToMetric } from '../units/units.ts';
 import type { CoachContext } from './coach.ts';
 
 const MAX_LOAD_INCREASE_RATIO = 1.1;
+const ROUNDING_TOLERANCE_KG = 1e-6;
 const HAND_WEIGHT_STEPS = { kg: 1, lb: 2.5 };
 const PLATE_STEPS = { kg: 2.5, lb: 5 };
+
+/** Rounds down to a step in `weightUnit`, but not below an empty bar or one step. */
+export function roundLoadDown(
+  loadKg: number,
+  exercise: CatalogExercise,
+  weightUnit: CoachContext['weightUnit'],
+): number {
+  const isHandWeight = exercise.equipment.some(
+    item => item === 'dumbbell' || item === 'kettlebell',
+  );
+  const step = (isHandWeight ? HAND_WEIGHT_STEPS : PLATE_STEPS)[weightUnit];
+  const minLoad = hasStandardBar(exercise)
+    ? BARBELL_SETS[weightUnit].barWeight
+    : step;
+  const stepCount = Math.floor(
+    convertFromMetric(loadKg + ROUNDING_TOLERANCE_KG, weightUnit) / step,
+  );
+  return convertToMetric(Math.max(minLoad, stepCount * step), weightUnit);
+}
 
 /**
  * Converts the heaviest set of the exercise's latest workout to a load of equal effort
@@ -40,14 +60,9 @@ export function suggestLoadKg(
     MAX_LOAD_INCREASE_RATIO,
   );
   const loadKg = Math.min(latestLoadKg * ratio, SET_FIELD_RANGES.loadKg.max);
-  const isHandWeight = exercise.equipment.some(
-    item => item === 'dumbbell' || item === 'kettlebell',
-  );
-  const step = (isHandWeight ? HAND_WEIGHT_STEPS : PLATE_STEPS)[weightUnit];
-  const stepCount = Math.floor(
-    roundTo(convertFromMetric(loadKg, weightUnit) / step, 6),
-  );
-  return stepCount === 0
+  const roundedLoadKg = roundLoadDown(loadKg, exercise, weightUnit);
+  // The lightest standard weight can be above what the user lifts.
+  return roundedLoadKg > Math.max(loadKg, latestLoadKg) + ROUNDING_TOLERANCE_KG
     ? latestLoadKg
-    : convertToMetric(stepCount * step, weightUnit);
+    : roundedLoadKg;
 }

@@ -5,7 +5,11 @@ import {
   calculateProgramProgress,
   listProgramSessions,
 } from './programProgress.ts';
-import { buildFollowWrites, buildRescheduleWrites } from './programSchedule.ts';
+import {
+  buildFollowWrites,
+  buildRescheduleWrites,
+  reconcileStartDate,
+} from './programSchedule.ts';
 
 const START_DATE = '2027-01-04';
 const template = createWorkoutTemplate('Push', []);
@@ -79,6 +83,32 @@ describe('following', () => {
         ),
       ),
     ).toEqual([]);
+  });
+});
+
+describe('reconcileStartDate', () => {
+  it('takes the start date of sessions that another phone scheduled', () => {
+    const { followedProgram, getWorkout } = followProgram();
+
+    expect(
+      reconcileStartDate(
+        { ...followedProgram, startDate: '2027-01-11' },
+        getWorkout,
+      ).startDate,
+    ).toBe(START_DATE);
+  });
+
+  it('keeps the start date when the last planned session was moved', () => {
+    const { followedProgram, getWorkout } = followProgram({
+      'p:1:1:1': { state: 'done' },
+      'p:1:1:5': { state: 'done' },
+      'p:1:2:1': { state: 'done' },
+      'p:1:2:5': { date: '2027-01-20' },
+    });
+
+    expect(reconcileStartDate(followedProgram, getWorkout).startDate).toBe(
+      START_DATE,
+    );
   });
 });
 

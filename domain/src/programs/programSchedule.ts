@@ -1,4 +1,4 @@
-import { isEqual } from 'es-toolkit';
+import { countBy, isEqual, maxBy } from 'es-toolkit';
 import { addDays, DAYS_PER_WEEK, type LocalDate } from '../dates/localDate.ts';
 import type { RecordWrite } from '../sync/recordTypes.ts';
 import type { Workout } from '../training/workout.ts';
@@ -21,11 +21,40 @@ export function getProgramWorkoutId(
   return `${id}:${runCount}:${week}:${day}`;
 }
 
+function getSlotDayOffset({ week, day }: ProgramSlot): number {
+  return (week - 1) * DAYS_PER_WEEK + day - 1;
+}
+
 export function getSlotDate(
   startDate: LocalDate,
-  { week, day }: ProgramSlot,
+  slot: ProgramSlot,
 ): LocalDate {
-  return addDays(startDate, (week - 1) * DAYS_PER_WEEK + day - 1);
+  return addDays(startDate, getSlotDayOffset(slot));
+}
+
+/**
+ * Gives `program` the start date from which most of its planned sessions are scheduled. That differs from the
+ * stored one after two offline phones follow it: sync keeps the later program and the first phone's sessions.
+ */
+export function reconcileStartDate(
+  program: ProgramRecord,
+  getWorkout: GetWorkout,
+): ProgramRecord {
+  if (program.startDate === null) {
+    return program;
+  }
+  const sessionStartDates = program.days.flatMap(slot => {
+    const workout = getWorkout(getProgramWorkoutId(program, slot));
+    return workout?.state === 'planned'
+      ? addDays(workout.date, -getSlotDayOffset(slot))
+      : [];
+  });
+  const startDates = [program.startDate, ...sessionStartDates] as const;
+  const countsByDate = countBy(startDates, date => date);
+  return {
+    ...program,
+    startDate: maxBy(startDates, date => countsByDate[date] ?? 0),
+  };
 }
 
 export function buildProgramWorkout(

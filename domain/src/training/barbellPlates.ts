@@ -9,7 +9,7 @@ type PlateLoading = {
   remainder: number;
 };
 
-const BARBELL_SETS = {
+export const BARBELL_SETS = {
   kg: { barWeight: 20, plates: [25, 20, 15, 10, 5, 2.5, 1.25] },
   lb: { barWeight: 45, plates: [45, 35, 25, 10, 5, 2.5] },
 };

@@ -41,11 +41,13 @@ const workoutExerciseSchema = z.object({
   notes: notesSchema,
 });
 
+const exercisesSchema = z.array(workoutExerciseSchema).max(MAX_EXERCISE_COUNT);
+
 export const workoutSchema = z.object({
   state: z.enum(['planned', 'in_progress', 'done', 'skipped']),
   date: localDateSchema,
   title: nameSchema,
-  exercises: z.array(workoutExerciseSchema).max(MAX_EXERCISE_COUNT),
+  exercises: exercisesSchema,
   durationMin: z.int().min(0).max(WORKOUT_DURATION_MIN_RANGE.max),
   kcalBurned: createRangeSchema(WORKOUT_KCAL_RANGE).int(),
   programId: makeOptional(idSchema),
@@ -53,8 +55,10 @@ export const workoutSchema = z.object({
   startedAt: makeOptional(instantSchema),
   /** Display name of the app that wrote an imported record. */
   sourceApp: makeOptional(nameSchema),
-  /** The date that a workout in progress was planned for; discarding returns it there. */
-  plannedDate: makeOptional(localDateSchema),
+  /** What a workout in progress was before it started; discarding restores it. */
+  plan: makeOptional(
+    z.object({ date: localDateSchema, exercises: exercisesSchema }),
+  ),
   notes: notesSchema,
 });
 

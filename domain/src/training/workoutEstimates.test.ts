@@ -5,6 +5,7 @@ import {
   calculateAverageMet,
   estimateDurationSeconds,
   estimateKcalBurned,
+  rescaleKcalBurned,
 } from './workoutEstimates.ts';
 
 it('suggests kcal net of the resting rate', () => {
@@ -26,4 +27,20 @@ it('weights the average MET by duration', () => {
   ];
 
   expect(calculateAverageMet(exercises, findCatalogExercise)).toBe(4.5);
+});
+
+it('rests at most 60 s after a warm-up set', () => {
+  expect(
+    estimateDurationSeconds([
+      buildWorkoutExercise('push-up', [{ reps: 10, isWarmUp: true }]),
+    ]),
+  ).toBe(20 + 40 + 60);
+});
+
+it('scales suggested kcal with the estimate', () => {
+  expect(rescaleKcalBurned(300, { beforeKcal: 298, afterKcal: 596 })).toBe(600);
+});
+
+it('keeps kcal that the user typed', () => {
+  expect(rescaleKcalBurned(340, { beforeKcal: 298, afterKcal: 596 })).toBe(340);
 });

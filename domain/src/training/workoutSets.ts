@@ -1,9 +1,15 @@
 import { secondsInMinute } from 'date-fns/constants';
 import { range, sumBy } from 'es-toolkit';
 import type { Exercise, ExerciseMeasure } from './exercise.ts';
-import type { SetField, WorkoutExercise, WorkoutSet } from './workout.ts';
+import type {
+  SetField,
+  Workout,
+  WorkoutExercise,
+  WorkoutSet,
+} from './workout.ts';
 
 export const DEFAULT_REST_SECONDS = 90;
+const MAX_WARM_UP_REST_SECONDS = 60;
 const DEFAULT_STRENGTH_SET_COUNT = 3;
 
 const SET_FIELDS: SetField[] = ['loadKg', 'reps', 'seconds'];
@@ -36,6 +42,43 @@ export function createWorkoutExercise(
   restSeconds: number = category === 'strength' ? DEFAULT_REST_SECONDS : 0,
 ): WorkoutExercise {
   return { exerciseId: id, name, sets, restSeconds, notes: null };
+}
+
+/** The rest that follows `set`. */
+export function getRestSeconds(
+  exercise: WorkoutExercise,
+  set: WorkoutSet,
+): number {
+  const restSeconds = exercise.restSeconds ?? DEFAULT_REST_SECONDS;
+  return set.isWarmUp
+    ? Math.min(restSeconds, MAX_WARM_UP_REST_SECONDS)
+    : restSeconds;
+}
+
+/** The whole minutes of `exercises` that are a single timed set, and otherwise `null`. */
+export function getActivityDurationMin(
+  exercises: readonly WorkoutExercise[],
+): number | null {
+  const [set, ...otherSets] = exercises.flatMap(exercise => exercise.sets);
+  return set?.seconds && otherSets.length === 0
+    ? Math.round(set.seconds / secondsInMinute)
+    : null;
+}
+
+/** A set that lasts the whole workout, such as a run, changes with it. */
+export function changeDuration(workout: Workout, durationMin: number): Workout {
+  const hasLinkedSet =
+    durationMin !== workout.durationMin &&
+    getActivityDurationMin(workout.exercises) === workout.durationMin;
+  return {
+    ...workout,
+    durationMin,
+    exercises: hasLinkedSet
+      ? patchAllSets(workout.exercises, {
+          seconds: durationMin * secondsInMinute,
+        })
+      : workout.exercises,
+  };
 }
 
 /** The exercises of a workout logged by duration alone: one timed set of `activity`, if it has one. */
@@ -99,13 +142,13 @@ export function prefillSets(
   }));
 }
 
-export function markAllSets(
+export function patchAllSets(
   exercises: readonly WorkoutExercise[],
-  state: Pick<WorkoutSet, 'isDone'>,
+  patch: Partial<WorkoutSet>,
 ): WorkoutExercise[] {
   return exercises.map(exercise => ({
     ...exercise,
-    sets: exercise.sets.map(set => ({ ...set, ...state })),
+    sets: exercise.sets.map(set => ({ ...set, ...patch })),
   }));
 }
 

@@ -33,8 +33,14 @@ it('returns a discarded workout to its planned date', () => {
   expect(discardWorkout(runningWorkout)).toEqual(plannedWorkout);
 });
 
+it('restores the planned exercises of a discarded workout', () => {
+  expect(discardWorkout({ ...runningWorkout, exercises: [] })).toEqual(
+    plannedWorkout,
+  );
+});
+
 it('deletes a discarded workout that had no plan', () => {
-  expect(discardWorkout({ ...runningWorkout, plannedDate: null })).toBeNull();
+  expect(discardWorkout({ ...runningWorkout, plan: null })).toBeNull();
 });
 
 it('gives a start time to a workout that finishes without having started', () => {
@@ -70,4 +76,13 @@ it('suggests the estimate for a workout left running overnight', () => {
   expect(
     suggestDurationMin(runningWorkout, START_MS + milliseconds({ hours: 14 })),
   ).toBe(30);
+});
+
+it('suggests the planned duration for a workout without exercises left running', () => {
+  expect(
+    suggestDurationMin(
+      { ...runningWorkout, exercises: [] },
+      START_MS + milliseconds({ hours: 14 }),
+    ),
+  ).toBe(45);
 });

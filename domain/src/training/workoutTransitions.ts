@@ -3,7 +3,7 @@ import { clamp } from 'es-toolkit';
 import type { LocalDate } from '../dates/localDate.ts';
 import { type Workout, WORKOUT_DURATION_MIN_RANGE } from './workout.ts';
 import { estimateDurationMin } from './workoutEstimates.ts';
-import { markAllSets } from './workoutSets.ts';
+import { patchAllSets } from './workoutSets.ts';
 
 /** A workout that runs this much longer than its estimate was left running by mistake. */
 const MAX_OVERRUN_MIN = 240;
@@ -16,14 +16,14 @@ export function createPlannedWorkout(
     state: 'planned',
     date,
     title,
-    exercises: markAllSets(exercises, { isDone: false }),
+    exercises: patchAllSets(exercises, { isDone: false }),
     durationMin: estimateDurationMin(exercises),
     kcalBurned: 0,
     programId: null,
     origin: 'manual',
     startedAt: null,
     sourceApp: null,
-    plannedDate: null,
+    plan: null,
     notes: null,
   };
 }
@@ -38,32 +38,30 @@ export function startWorkout(
     ...workout,
     state: 'in_progress',
     date: today,
-    plannedDate: workout.date,
+    plan: { date: workout.date, exercises: workout.exercises },
     startedAt: new Date(nowMs).toISOString(),
   };
 }
 
-/** Returns the workout as planned again, or `null` when it was started without a plan. */
+/** Returns the workout as it was planned, or `null` when it was started without a plan. */
 export function discardWorkout(workout: Workout): Workout | null {
-  if (workout.plannedDate === null) {
-    return null;
-  }
-  return {
-    ...workout,
-    state: 'planned',
-    date: workout.plannedDate,
-    plannedDate: null,
-    startedAt: null,
-    exercises: markAllSets(workout.exercises, { isDone: false }),
-  };
+  return (
+    workout.plan && {
+      ...workout,
+      ...workout.plan,
+      state: 'planned',
+      plan: null,
+      startedAt: null,
+    }
+  );
 }
 
 export function finishWorkout(workout: Workout, startedAtMs: number): Workout {
   return {
     ...workout,
     state: 'done',
-    exercises: markAllSets(workout.exercises, { isDone: true }),
-    plannedDate: null,
+    exercises: patchAllSets(workout.exercises, { isDone: true }),
+    plan: null,
     startedAt: new Date(startedAtMs).toISOString(),
   };
 }
@@ -80,7 +78,8 @@ export function suggestDurationMin(workout: Workout, nowMs: number): number {
   const elapsedMin = Math.round(
     calculateElapsedMs(workout, nowMs) / millisecondsInMinute,
   );
-  const estimatedMin = estimateDurationMin(workout.exercises);
+  const estimatedMin =
+    estimateDurationMin(workout.exercises) || workout.durationMin;
   return clamp(
     elapsedMin > estimatedMin + MAX_OVERRUN_MIN ? estimatedMin : elapsedMin,
     WORKOUT_DURATION_MIN_RANGE.min,

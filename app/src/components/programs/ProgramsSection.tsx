@@ -6,7 +6,10 @@ import { useTranslation } from 'react-i18next';
 import { v4 as createUuid } from 'uuid';
 import { joinDetails } from '../../helpers/workoutFormat.helper';
 import { useExerciseFinder } from '../../hooks/exercises/useExercises';
-import { useProgramSessions } from '../../hooks/programs/usePrograms';
+import {
+  useProgram,
+  useProgramSessions,
+} from '../../hooks/programs/usePrograms';
 import { useRecords } from '../../hooks/useRecords';
 import type { WorkoutsNavigation } from '../../types/routes/workouts.type';
 import { Button } from '../Button';
@@ -22,7 +25,7 @@ const MAX_NAMED_EQUIPMENT_COUNT = 2;
 
 function FollowedProgram({ program }: { program: ProgramRecord }): ReactNode {
   const navigation = useNavigation<WorkoutsNavigation>();
-  const { progress } = useProgramSessions(program);
+  const { progress } = useProgramSessions(useProgram(program.id) ?? program);
   return (
     progress && (
       <Touchable

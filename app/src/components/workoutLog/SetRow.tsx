@@ -1,4 +1,9 @@
-import { hasSetResult, patchSets, type WorkoutSet } from '@sorrel/domain';
+import {
+  getRestSeconds,
+  hasSetResult,
+  patchSets,
+  type WorkoutSet,
+} from '@sorrel/domain';
 import { isEqual } from 'es-toolkit';
 import { memo, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -51,7 +56,7 @@ function useSetCompletion(
     );
     const exercise = getExercises()[exerciseIndex];
     if (isStored && isDone && exercise) {
-      log?.onSetCompleted(exercise);
+      log?.onSetCompleted(getRestSeconds(exercise, set));
     }
   }
 

@@ -8,6 +8,7 @@ import { useTheme } from '../../context/ThemeContext';
 import { useToday } from '../../hooks/useClock';
 import type { WorkoutForm } from '../../hooks/workouts/useWorkoutForm';
 import { AppText } from '../AppText';
+import { NUMBER_INPUT_PROPS } from '../forms/FormTextField';
 import { TextField, type TextFieldProps } from '../forms/TextField';
 import { Icon } from '../Icon';
 import { Column, Row } from '../layout/Stack';
@@ -62,9 +63,7 @@ function DateField({ form }: Props): ReactNode {
 function NumericField(props: TextFieldProps): ReactNode {
   return (
     <TextField
-      inputMode="decimal"
-      selectTextOnFocus
-      maxLength={8}
+      {...NUMBER_INPUT_PROPS}
       containerStyle={styles.fill}
       {...props}
     />

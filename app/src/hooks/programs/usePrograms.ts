@@ -4,6 +4,7 @@ import {
   type ProgramProgress,
   type ProgramRecord,
   type ProgramSession,
+  reconcileStartDate,
   STARTER_PROGRAMS,
 } from '@sorrel/domain';
 import { useCallback } from 'react';
@@ -19,7 +20,16 @@ export function findStarterProgram(
 
 /** The user's stored program, or else the starter program with that id. */
 export function useProgram(programId: string): ProgramRecord | undefined {
-  return useRecord('program', programId) ?? findStarterProgram(programId);
+  const program =
+    useRecord('program', programId) ?? findStarterProgram(programId);
+  return useWorkoutQuery(
+    useCallback(
+      ({ records }) =>
+        program &&
+        reconcileStartDate(program, id => records.getRecord('workout', id)),
+      [program],
+    ),
+  );
 }
 
 export function useProgramSessions(program: ProgramRecord): {

@@ -4,7 +4,7 @@ import {
   type Workout,
 } from '@sorrel/domain';
 import { useExerciseFinder } from '../exercises/useExercises';
-import { useRecords } from '../useRecords';
+import { useLatestWeightKg } from '../settings/useLatestWeightKg';
 
 /** Used only when the user has deleted every weight entry. */
 const FALLBACK_WEIGHT_KG = 70;
@@ -14,14 +14,11 @@ export function useKcalEstimate(): (
   workout: Pick<Workout, 'exercises' | 'durationMin'>,
 ) => number {
   const findExercise = useExerciseFinder();
-  const [weightEntry] = useRecords('weight_entry', {
-    isNewestFirst: true,
-    limit: 1,
-  });
+  const weightKg = useLatestWeightKg() ?? FALLBACK_WEIGHT_KG;
   return ({ exercises, durationMin }) =>
     estimateKcalBurned(
       calculateAverageMet(exercises, findExercise),
-      weightEntry?.kg ?? FALLBACK_WEIGHT_KG,
+      weightKg,
       durationMin,
     );
 }

@@ -77,7 +77,7 @@ export function useStartWorkout(): WorkoutStarter {
           clock.getNowMs(),
           today,
         ),
-        plannedDate: null,
+        plan: null,
       }),
   };
 }

@@ -1,8 +1,10 @@
 import {
+  changeDuration,
   finishWorkout,
   getLocalTime,
   type LocalDate,
   parseStartTime,
+  rescaleKcalBurned,
   resolveStartMs,
   type Workout,
   WORKOUT_DURATION_MIN_RANGE,
@@ -121,10 +123,9 @@ function evaluateForm(
   );
 
   const result = {
-    ...workout,
+    ...changeDuration(workout, durationMin),
     title: title.trim() || t('workouts.defaultTitle'),
     date,
-    durationMin,
     kcalBurned: kcal.value,
     notes: notes.trim() || null,
   };
@@ -150,10 +151,13 @@ function evaluateForm(
   };
 }
 
-/** With `isKcalEstimated`, the kcal follow the exercises and the duration until the user types their own. */
+/**
+ * The kcal follow the exercises and the duration until the user types their own.
+ * `savedWorkout` is the record that the form edits, whose typed kcal stay.
+ */
 export function useWorkoutForm(
   workout: Workout,
-  { isKcalEstimated }: { isKcalEstimated: boolean },
+  savedWorkout?: Workout,
 ): WorkoutForm {
   const { t } = useTranslation();
   const formatter = useFormat();
@@ -169,10 +173,18 @@ export function useWorkoutForm(
     formatter,
     timeZone,
     nowMs: clock.getNowMs(),
-    suggestKcal: durationMin =>
-      isKcalEstimated
-        ? estimateKcal({ ...workout, durationMin })
-        : workout.kcalBurned,
+    suggestKcal(durationMin) {
+      if (workout.state !== 'done') {
+        return workout.kcalBurned;
+      }
+      const afterKcal = estimateKcal({ ...workout, durationMin });
+      return savedWorkout
+        ? rescaleKcalBurned(savedWorkout.kcalBurned, {
+            beforeKcal: estimateKcal(savedWorkout),
+            afterKcal,
+          })
+        : afterKcal;
+    },
   });
 
   return {

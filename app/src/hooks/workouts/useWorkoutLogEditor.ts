@@ -1,4 +1,3 @@
-import { DEFAULT_REST_SECONDS, type WorkoutExercise } from '@sorrel/domain';
 import { useMemo } from 'react';
 import { useDependencies } from '../../context/AppContext';
 import { useUser } from '../../context/SessionContext';
@@ -38,9 +37,8 @@ export function useWorkoutLogEditor(workoutId: string): ExerciseEditor {
       },
     });
 
-    function onSetCompleted(exercise: WorkoutExercise): void {
+    function onSetCompleted(restSeconds: number): void {
       haptics.playLightImpact();
-      const restSeconds = exercise.restSeconds ?? DEFAULT_REST_SECONDS;
       if (restSeconds > 0) {
         restTimer.startRest(workoutId, restSeconds);
       } else {

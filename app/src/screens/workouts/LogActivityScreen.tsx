@@ -38,25 +38,16 @@ export function LogActivityScreen({
     title: activity?.name ?? t('workouts.activity.strength'),
     exercises: createActivityExercises(activity, DEFAULT_DURATION_MIN),
   };
-  const form = useWorkoutForm(
-    {
-      ...createPlannedWorkout(template, date),
-      state: 'done',
-      durationMin: DEFAULT_DURATION_MIN,
-    },
-    { isKcalEstimated: true },
-  );
+  const form = useWorkoutForm({
+    ...createPlannedWorkout(template, date),
+    state: 'done',
+    durationMin: DEFAULT_DURATION_MIN,
+  });
   const leaveScreen = useLeaveGuard(form.isDirty);
 
   function handleSave(): void {
     const result = form.validateForm();
-    if (
-      result &&
-      saveWorkout(workoutId, {
-        ...result,
-        exercises: createActivityExercises(activity, result.durationMin),
-      })
-    ) {
+    if (result && saveWorkout(workoutId, result)) {
       leaveScreen(() => navigation.popTo('Workouts', { section: 'history' }));
     }
   }

@@ -1,4 +1,4 @@
-import { addDays, estimateDurationMin } from '@sorrel/domain';
+import { addDays, suggestEditedDurationMin } from '@sorrel/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
@@ -34,14 +34,12 @@ export function WorkoutEditorScreen({
       workout.state === 'done' ? addDays(workout.date, -1) : undefined,
   });
   const validateSets = useSetValidation(editor);
-  const isDurationEstimated =
-    workout.state !== 'done' && hasEditedExercises && exercises.length > 0;
-  const durationMin = isDurationEstimated
-    ? estimateDurationMin(exercises)
+  const durationMin = hasEditedExercises
+    ? suggestEditedDurationMin(workout, exercises)
     : workout.durationMin;
   const form = useWorkoutForm(
     { ...workout, exercises, durationMin },
-    { isKcalEstimated: mode === 'log' },
+    mode === 'edit' ? workout : undefined,
   );
   const leaveScreen = useLeaveGuard(form.isDirty || hasEditedExercises);
 

@@ -33,9 +33,19 @@ it('saves only the completed sets', async () => {
 
 it('saves the other sets on request', async () => {
   const app = await startWorkout();
+  await completeSet(1);
   await pressControl('Finish');
 
-  await pressControl('Include 3 unticked sets', 'switch');
+  await pressControl('Include 2 unticked sets', 'switch');
+  await pressControl('Save workout');
+
+  expect(listLoads(app)).toEqual([60, 60, 60]);
+});
+
+it('saves every set when none was completed', async () => {
+  const app = await startWorkout();
+
+  await pressControl('Finish');
   await pressControl('Save workout');
 
   expect(listLoads(app)).toEqual([60, 60, 60]);

@@ -113,7 +113,9 @@ export function WorkoutSummaryScreen({
   const { workoutId, workout } = route.params;
   const { stopRest } = useRestTimer();
   const saveWorkout = useSaveWorkout();
-  const [hasAllSets, setHasAllSets] = useState(false);
+  const [hasAllSets, setHasAllSets] = useState(
+    filterSets(workout.exercises, set => set.isDone).length === 0,
+  );
   const exercises = useMemo(
     () =>
       filterSets(
@@ -124,7 +126,7 @@ export function WorkoutSummaryScreen({
   );
   const form = useWorkoutForm(
     { ...workout, state: 'done', exercises },
-    { isKcalEstimated: workout.kcalBurned === 0 },
+    workout.kcalBurned > 0 ? workout : undefined,
   );
   const leaveScreen = useLeaveGuard(form.isDirty);
 

@@ -150,6 +150,27 @@ describe('history', () => {
     expect(records.getRecord('workout', 'w0')).toMatchObject(workout);
   });
 
+  it.each(['Duration', 'Running, set 1, minutes'])(
+    'doubles every figure of a run when "%s" is doubled',
+    async fieldName => {
+      const exercises = [buildWorkoutExercise('running', [{ seconds: 1800 }])];
+      const records = await openSection('History', [
+        { state: 'done', durationMin: 30, kcalBurned: 300, exercises },
+      ]);
+      await pressControl(/Upper body/);
+      await pressControl('Edit');
+      await fillField(fieldName, '60');
+
+      await pressControl('Save');
+
+      expect(records.getRecord('workout', 'w0')).toMatchObject({
+        durationMin: 60,
+        kcalBurned: 600,
+        exercises: [{ sets: [{ seconds: 3600 }] }],
+      });
+    },
+  );
+
   it('repeats a run with a time typed in minutes', async () => {
     const exercises = [buildWorkoutExercise('running', [{ seconds: 1800 }])];
     const records = await openSection('History', [
