@@ -147,6 +147,7 @@ export const PICTURE_SOURCES = {
   hourglass: require('./pictures/hourglass.webp'),
   key: require('./pictures/key.webp'),
   label: require('./pictures/label.webp'),
+  leg: require('./pictures/leg.webp'),
   lifting: require('./pictures/lifting.webp'),
   lightning: require('./pictures/lightning.webp'),
   lock: require('./pictures/lock.webp'),

@@ -1,4 +1,10 @@
-import { createScale, getValueRange, listTicks } from './chart.helper';
+import { listDates } from '@sorrel/domain';
+import {
+  groupDaysIntoBars,
+  createScale,
+  getValueRange,
+  listTicks,
+} from './chart.helper';
 
 it('maps a value onto a reversed axis', () => {
   expect(createScale({ min: 70, max: 80 }, 100, 0)(72.5)).toBe(75);
@@ -15,3 +21,17 @@ it.each([
 ])('lists round ticks from %d to %d', (min, max, expectedTicks) => {
   expect(listTicks({ min, max })).toEqual(expectedTicks);
 });
+
+it.each([
+  ['2026-12-10', 30],
+  ['2026-10-10', 13],
+])(
+  'groups the days from %s to 2027-01-08 into %i bars',
+  (start, expectedCount) => {
+    const days = listDates({ start, end: '2027-01-08' }).map(date => ({
+      date,
+    }));
+
+    expect(groupDaysIntoBars(days, () => null)).toHaveLength(expectedCount);
+  },
+);

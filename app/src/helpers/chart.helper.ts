@@ -1,9 +1,16 @@
-import { type NumberRange, roundTo } from '@sorrel/domain';
-import { range } from 'es-toolkit';
+import {
+  type DateRange,
+  DAYS_PER_WEEK,
+  type LocalDate,
+  type NumberRange,
+  roundTo,
+} from '@sorrel/domain';
+import { chunk, range } from 'es-toolkit';
 
 export type Point = { x: number; y: number };
 export type Scale = (value: number) => number;
 
+const MAX_DAILY_BAR_COUNT = 31;
 const MAX_TICK_INTERVAL_COUNT = 6;
 const TICK_STEP_FACTORS = [1, 2, 5];
 
@@ -47,4 +54,23 @@ export function buildLinePath(points: readonly Point[]): string {
 /** With round caps this draws a dot per point, as one native view however many there are. */
 export function buildDotsPath(points: readonly Point[]): string {
   return points.map(({ x, y }) => `M${x} ${y}h0.01`).join('');
+}
+
+/** The dates and figures of each bar: one day, or in a long period a week's daily average. */
+export function groupDaysIntoBars<Day extends { date: LocalDate }, Average>(
+  days: readonly Day[],
+  calculateAverage: (days: Day[]) => Average | null,
+): (DateRange & { figures: Day | Average })[] {
+  const daysPerBar = days.length > MAX_DAILY_BAR_COUNT ? DAYS_PER_WEEK : 1;
+  return chunk(days, daysPerBar).flatMap(barDays => {
+    const [first] = barDays;
+    const last = barDays.at(-1);
+    return first && last
+      ? {
+          start: first.date,
+          end: last.date,
+          figures: calculateAverage(barDays) ?? first,
+        }
+      : [];
+  });
 }

@@ -11,11 +11,14 @@ const PICTURES_BY_MUSCLE_GROUP: Record<MuscleGroup, PictureName> = {
   shoulders: 'biceps',
   arms: 'biceps',
   core: 'target',
-  legs: 'shoe',
+  legs: 'leg',
 };
 
 const PICTURES_BY_EXERCISE_ID: Record<string, PictureName> = {
   walking: 'walking',
+  'warm-up-march': 'walking',
+  'leg-swings': 'leg',
+  'arm-circles': 'biceps',
   'brisk-walk': 'walking',
   'incline-treadmill-walk': 'walking',
   cycling: 'bicycle',

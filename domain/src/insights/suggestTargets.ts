@@ -4,12 +4,8 @@ import {
   calculateGoalKcal,
   isWeightLossAllowed,
 } from '../nutrition/calculateTargets.ts';
-import { KCAL_PER_GRAM } from '../nutrition/nutrients.ts';
-import {
-  TARGET_KCAL_RANGE,
-  TARGET_MACRO_G_RANGE,
-  type Targets,
-} from '../nutrition/targets.ts';
+import { resizeTargets } from '../nutrition/resizeTargets.ts';
+import { TARGET_KCAL_RANGE, type Targets } from '../nutrition/targets.ts';
 import type { Goal, Profile } from '../profile/profile.ts';
 import { isGoalWeightReached } from '../weight/goalProjection.ts';
 import type { ExpenditureEstimate } from './estimateExpenditure.ts';
@@ -43,32 +39,6 @@ function getEffectiveGoal(
   const isLossUnsafe =
     goal === 'lose' && !isWeightLossAllowed(weightKg, heightCm);
   return isReached || isLossUnsafe ? 'keep' : goal;
-}
-
-/**
- * Starts from the current macros, which the user may have set by hand. Fat keeps its
- * share of energy and carbs take the rest of the change; protein falls only once carbs are 0.
- */
-function resizeTargets(targets: Targets, kcal: number): Targets {
-  const fatG = (targets.fatG * kcal) / targets.kcal;
-  const remainingChangeKcal =
-    kcal - targets.kcal - (fatG - targets.fatG) * KCAL_PER_GRAM.fat;
-  const carbsKcal = targets.carbsG * KCAL_PER_GRAM.carbs + remainingChangeKcal;
-  const proteinG =
-    targets.proteinG + Math.min(0, carbsKcal) / KCAL_PER_GRAM.protein;
-  const roundMacro = (grams: number): number =>
-    clamp(
-      Math.round(grams),
-      TARGET_MACRO_G_RANGE.min,
-      TARGET_MACRO_G_RANGE.max,
-    );
-  return {
-    ...targets,
-    kcal,
-    proteinG: roundMacro(proteinG),
-    carbsG: roundMacro(carbsKcal / KCAL_PER_GRAM.carbs),
-    fatG: roundMacro(fatG),
-  };
 }
 
 /** A week after the user last answered a suggestion, or `today` once that has passed. */

@@ -29,7 +29,7 @@ async function getRemainingCount() {
 
 function storeSquats(owner, overrides) {
   const exercises = [
-    buildWorkoutExercise('goblet-squat', [{ loadKg: 24, reps: 5 }]),
+    buildWorkoutExercise('goblet-squat', [{ loadKg: 24, reps: 8 }]),
   ];
   const data = buildWorkout({
     state: 'done',

@@ -3,6 +3,7 @@ import { type ReactNode, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../context/FormatContext';
 import { useSetFormat } from '../../hooks/exercises/useSetFormat';
+import { useSetSummary } from '../../hooks/exercises/useSetSummary';
 import { useToday } from '../../hooks/useClock';
 import { useWorkoutQuery } from '../../hooks/workouts/useWorkouts';
 import {
@@ -22,20 +23,18 @@ const PAGE_SIZE = 10;
 function HistoryList({ history }: { history: LoggedExercise[] }): ReactNode {
   const { t } = useTranslation();
   const { formatRelativeDate } = useFormat();
-  const { formatSets } = useSetFormat();
+  const summarizeSets = useSetSummary();
   const today = useToday();
   const [rowCount, setRowCount] = useState(PAGE_SIZE);
   return (
     <>
       <SectionHeader title={t('workouts.sections.history')} />
       <ListCard>
-        {history.slice(0, rowCount).map(({ date, sets, notes }, index) => (
+        {history.slice(0, rowCount).map((entry, index) => (
           <ListRow
             key={index}
-            title={formatRelativeDate(date, today)}
-            subtitle={
-              notes ? `${formatSets(sets)}\n${notes}` : formatSets(sets)
-            }
+            title={formatRelativeDate(entry.date, today)}
+            subtitle={summarizeSets(entry)}
           />
         ))}
       </ListCard>

@@ -1,4 +1,4 @@
-import type { LocalDate } from '@sorrel/domain';
+import type { DateRange } from '@sorrel/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../context/FormatContext';
@@ -12,33 +12,43 @@ type Props = {
   quantity: 'energy' | 'volume';
   value: number;
   target: number;
-  /** The day that the figures describe, or `null` when they are daily averages. */
-  date: LocalDate | null;
-  /** Shows a button in place of `children`. */
-  onClearSelection?: () => void;
+  isTodayOnly: boolean;
+  /** The dates of the inspected bar. While it is set, a button replaces `children`. */
+  selection?: DateRange;
+  onClearSelection: () => void;
   children?: ReactNode;
 };
 
-export function ChartHeader({
-  title,
-  quantity,
-  value,
-  target,
-  date,
-  onClearSelection,
-  children,
-}: Props): ReactNode {
+function useCaption({ title, isTodayOnly, selection }: Props): string {
   const { t } = useTranslation();
-  const { formatQuantity, formatRelativeDate, formatValue } = useFormat();
+  const { formatDate, formatRelativeDate } = useFormat();
   const today = useToday();
+  if (!selection) {
+    return isTodayOnly
+      ? `${title} · ${t('common.today')}`
+      : t('insights.dailyAverage', { title });
+  }
+  const { start, end } = selection;
+  return start === end
+    ? `${title} · ${formatRelativeDate(start, today)}`
+    : t('insights.rangeAverage', {
+        start: formatDate(start, 'dayShortMonth'),
+        end: formatDate(end, 'dayShortMonth'),
+      });
+}
+
+export function ChartHeader(props: Props): ReactNode {
+  const { quantity, value, target, selection, onClearSelection, children } =
+    props;
+  const { t } = useTranslation();
+  const { formatQuantity, formatValue } = useFormat();
+  const caption = useCaption(props);
 
   return (
     <Row align="flex-start" justify="space-between" gap={4} isWrapping>
       <Column accessible aria-live="polite">
         <AppText variant="caption" color="textMuted">
-          {date === null
-            ? t('insights.dailyAverage', { title })
-            : `${title} · ${formatRelativeDate(date, today)}`}
+          {caption}
         </AppText>
         <Row gap={4} align="baseline">
           <AppText variant="heading">{formatValue(quantity, value)}</AppText>
@@ -48,7 +58,7 @@ export function ChartHeader({
           >{`/ ${formatQuantity(quantity, target)}`}</AppText>
         </Row>
       </Column>
-      {onClearSelection ? (
+      {selection ? (
         <IconButton
           icon="close"
           variant="tonal"

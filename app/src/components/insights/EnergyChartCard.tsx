@@ -2,23 +2,30 @@ import {
   type LocalDate,
   type PeriodSummary,
   splitEnergy,
+  summarizePeriod,
 } from '@sorrel/domain';
 import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useFormat } from '../../context/FormatContext';
+import { groupDaysIntoBars } from '../../helpers/chart.helper';
 import { useToday } from '../../hooks/useClock';
 import type { DatedSummary } from '../../hooks/useDaySummaries';
 import { Badge } from '../Badge';
 import { Card } from '../Card';
+import { BarChart, type ChartBar } from '../charts/BarChart';
 import { ChartLegend, LegendItem } from '../charts/ChartLegend';
 import { MacroBars } from '../nutrition/MacroBars';
 import { ChartHeader } from './ChartHeader';
-import { type DailyBar, DailyChart } from './DailyChart';
 
 type Props = { days: DatedSummary[]; summary: PeriodSummary };
 
-function buildBar({ date, eaten, targetKcal }: DatedSummary): DailyBar {
+const OTHER_ENERGY_COLOR = 'mutedGraphic';
+
+function buildBar(
+  date: LocalDate,
+  { eaten, targetKcal }: DatedSummary | PeriodSummary,
+): ChartBar {
   const energy = splitEnergy(eaten);
   return {
     date,
@@ -27,9 +34,32 @@ function buildBar({ date, eaten, targetKcal }: DatedSummary): DailyBar {
       { color: 'proteinGraphic', value: energy.protein },
       { color: 'carbsGraphic', value: energy.carbs },
       { color: 'fatGraphic', value: energy.fat },
-      { color: 'mutedGraphic', value: energy.other },
+      { color: OTHER_ENERGY_COLOR, value: energy.other },
     ],
   };
+}
+
+function EnergyLegend({ bars }: { bars: ChartBar[] }): ReactNode {
+  const { t } = useTranslation();
+  const hasOtherEnergy = bars
+    .flatMap(bar => bar.segments)
+    .some(({ color, value }) => color === OTHER_ENERGY_COLOR && value > 0);
+  return (
+    <ChartLegend>
+      <LegendItem
+        label={t('insights.dailyTarget')}
+        mark="line"
+        color="textMuted"
+      />
+      {hasOtherEnergy && (
+        <LegendItem
+          label={t('insights.otherEnergy')}
+          mark="dot"
+          color={OTHER_ENERGY_COLOR}
+        />
+      )}
+    </ChartLegend>
+  );
 }
 
 export function EnergyChartCard({ days, summary }: Props): ReactNode {
@@ -37,9 +67,16 @@ export function EnergyChartCard({ days, summary }: Props): ReactNode {
   const { formatQuantity, units } = useFormat();
   const today = useToday();
   const [selectedDate, setSelectedDate] = useState<LocalDate | null>(null);
-  const bars = useMemo(() => days.map(buildBar), [days]);
-  const selectedDay = days.find(day => day.date === selectedDate);
-  const { eaten, targetKcal, targets } = selectedDay ?? summary;
+  const groups = useMemo(
+    () => groupDaysIntoBars(days, barDays => summarizePeriod(barDays, today)),
+    [days, today],
+  );
+  const bars = useMemo(
+    () => groups.map(group => buildBar(group.start, group.figures)),
+    [groups],
+  );
+  const selection = groups.find(group => group.start === selectedDate);
+  const { eaten, targetKcal, targets } = selection?.figures ?? summary;
   const title = t(`insights.energyTitles.${units.energy}`);
 
   return (
@@ -49,8 +86,9 @@ export function EnergyChartCard({ days, summary }: Props): ReactNode {
         quantity="energy"
         value={eaten.kcal}
         target={targetKcal}
-        date={selectedDay?.date ?? (summary.isTodayOnly ? today : null)}
-        onClearSelection={selectedDay && (() => setSelectedDate(null))}
+        isTodayOnly={summary.isTodayOnly}
+        selection={selection}
+        onClearSelection={() => setSelectedDate(null)}
       >
         {!summary.isTodayOnly && (
           <Badge
@@ -62,7 +100,7 @@ export function EnergyChartCard({ days, summary }: Props): ReactNode {
           />
         )}
       </ChartHeader>
-      <DailyChart
+      <BarChart
         bars={bars}
         plotHeight={136}
         summary={t('insights.chartSummary', {
@@ -73,20 +111,7 @@ export function EnergyChartCard({ days, summary }: Props): ReactNode {
         selectedDate={selectedDate}
         onSelect={setSelectedDate}
       />
-      <ChartLegend>
-        <LegendItem
-          label={t('insights.dailyTarget')}
-          mark="line"
-          color="textMuted"
-        />
-        {days.some(day => splitEnergy(day.eaten).other > 0) && (
-          <LegendItem
-            label={t('insights.otherEnergy')}
-            mark="dot"
-            color="mutedGraphic"
-          />
-        )}
-      </ChartLegend>
+      <EnergyLegend bars={bars} />
       <MacroBars eaten={eaten} targets={targets} />
     </Card>
   );

@@ -4,17 +4,18 @@ import {
   type LocalDate,
   summarizeWater,
 } from '@sorrel/domain';
-import { type ReactNode, useMemo, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useFormat } from '../../context/FormatContext';
+import { groupDaysIntoBars } from '../../helpers/chart.helper';
 import { useToday } from '../../hooks/useClock';
 import type { DatedSummary } from '../../hooks/useDaySummaries';
 import { useRecords } from '../../hooks/useRecords';
 import { Card } from '../Card';
+import { BarChart, type ChartBar } from '../charts/BarChart';
 import { Picture } from '../Picture';
 import { ChartHeader } from './ChartHeader';
-import { type DailyBar, DailyChart } from './DailyChart';
 
 type Props = { range: DateRange; days: DatedSummary[] };
 
@@ -25,22 +26,21 @@ export function WaterChartCard({ range, days }: Props): ReactNode {
   const today = useToday();
   const logs = useRecords('water_log', { range });
   const [selectedDate, setSelectedDate] = useState<LocalDate | null>(null);
-  const waterDays = useMemo(() => listWaterDays(days, logs), [days, logs]);
-  const bars = useMemo(
-    () =>
-      waterDays.map(({ date, ml, targetMl }): DailyBar => ({
-        date,
-        target: targetMl,
-        segments: [{ color: 'waterGraphic', value: ml }],
-      })),
-    [waterDays],
-  );
+  const waterDays = listWaterDays(days, logs);
   const summary = summarizeWater(waterDays, today);
   if (!summary) {
     return null;
   }
-  const selectedDay = waterDays.find(day => day.date === selectedDate);
-  const { ml, targetMl } = selectedDay ?? summary;
+  const groups = groupDaysIntoBars(waterDays, barDays =>
+    summarizeWater(barDays, today),
+  );
+  const bars = groups.map(({ start, figures }): ChartBar => ({
+    date: start,
+    target: figures.targetMl,
+    segments: [{ color: 'waterGraphic', value: figures.ml }],
+  }));
+  const selection = groups.find(group => group.start === selectedDate);
+  const { ml, targetMl } = selection?.figures ?? summary;
 
   return (
     <Card style={styles.card}>
@@ -49,12 +49,13 @@ export function WaterChartCard({ range, days }: Props): ReactNode {
         quantity="volume"
         value={ml}
         target={targetMl}
-        date={selectedDay?.date ?? (summary.isTodayOnly ? today : null)}
-        onClearSelection={selectedDay && (() => setSelectedDate(null))}
+        isTodayOnly={summary.isTodayOnly}
+        selection={selection}
+        onClearSelection={() => setSelectedDate(null)}
       >
         <Picture name="water" size={36} />
       </ChartHeader>
-      <DailyChart
+      <BarChart
         bars={bars}
         plotHeight={72}
         summary={t('insights.chartSummary', {

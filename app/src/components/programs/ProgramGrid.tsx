@@ -158,7 +158,7 @@ const styles = StyleSheet.create({
     gap: 6,
     paddingVertical: 3,
   },
-  weekLabel: { width: 56 },
+  weekLabel: { width: 60 },
   column: { flex: 1 },
   cell: {
     height: 27,

@@ -2,7 +2,7 @@ import { millisecondsInSecond } from 'date-fns/constants';
 import { type ReactNode, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useTimerValue } from '../../hooks/workouts/useTimerValue';
+import { useTimerValue } from '../../hooks/useTimerValue';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 

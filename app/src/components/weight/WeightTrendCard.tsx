@@ -17,11 +17,11 @@ import {
 import type { TrendEntry, WeightStatus } from '../../storage/weightHistory';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
+import { TrendLine } from '../charts/TrendLine';
 import { Icon } from '../Icon';
 import { Column, Row } from '../layout/Stack';
 import { Picture } from '../Picture';
 import { Touchable } from '../Touchable';
-import { TrendLine } from '../charts/TrendLine';
 import { WeightFigure } from './WeightFigure';
 
 const SPARKLINE_ENTRY_COUNT = 30;

@@ -2,7 +2,7 @@ import type { Exercise, WorkoutExercise } from '@sorrel/domain';
 import { type ReactNode, useState } from 'react';
 import { getExercisePicture } from '../../helpers/exercisePicture.helper';
 import { useExerciseFinder } from '../../hooks/exercises/useExercises';
-import { useSetFormat } from '../../hooks/exercises/useSetFormat';
+import { useSetSummary } from '../../hooks/exercises/useSetSummary';
 import { ExerciseSheet } from '../exercises/ExerciseDetails';
 import { ListCard } from '../layout/ListCard';
 import { ListRow } from '../layout/ListRow';
@@ -14,7 +14,7 @@ export function ExerciseSummaryList({
 }: {
   exercises: WorkoutExercise[];
 }): ReactNode {
-  const { formatSets } = useSetFormat();
+  const summarizeSets = useSetSummary();
   const findExercise = useExerciseFinder();
   const [openExercise, setOpenExercise] = useState<Exercise | null>(null);
   if (exercises.length === 0) {
@@ -26,7 +26,6 @@ export function ExerciseSummaryList({
       <ListCard>
         {exercises.map((exercise, index) => {
           const definition = findExercise(exercise);
-          const setsText = formatSets(exercise.sets);
           return (
             <ListRow
               key={index}
@@ -38,9 +37,7 @@ export function ExerciseSummaryList({
                 />
               }
               title={exercise.name}
-              subtitle={
-                exercise.notes ? `${setsText}\n${exercise.notes}` : setsText
-              }
+              subtitle={summarizeSets(exercise)}
               onPress={definition && (() => setOpenExercise(definition))}
             />
           );

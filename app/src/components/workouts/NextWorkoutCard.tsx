@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { getProgramWorkoutId } from '@sorrel/domain';
 import { type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { useFormat } from '../../context/FormatContext';
 import { joinDetails } from '../../helpers/workoutFormat.helper';
 import { useToday } from '../../hooks/useClock';
@@ -11,7 +10,6 @@ import { useStartWorkout } from '../../hooks/workouts/useStartWorkout';
 import { type WorkoutRecord } from '../../storage/workoutQueries';
 import type { WorkoutsNavigation } from '../../types/routes/workouts.type';
 import { Button } from '../Button';
-import { Row } from '../layout/Stack';
 import { WorkoutHero } from './WorkoutHero';
 
 export function NextWorkoutCard({
@@ -40,30 +38,17 @@ export function NextWorkoutCard({
         week !== undefined &&
           t('programs.weekOf', { week, weekCount: program?.weeks }),
       )}
+      onPress={() =>
+        navigation.navigate('WorkoutDetail', { workoutId: workout.id })
+      }
     >
-      <Row>
-        <Button
-          label={t(
-            isRunning ? 'workouts.resumeWorkout' : 'workouts.startWorkout',
-          )}
-          icon="play"
-          onPress={() => startPlannedWorkout(workout)}
-          style={styles.startButton}
-        />
-        {!isRunning && (
-          <Button
-            label={t('workouts.planned.details')}
-            variant="outlined"
-            onPress={() =>
-              navigation.navigate('WorkoutDetail', { workoutId: workout.id })
-            }
-          />
+      <Button
+        label={t(
+          isRunning ? 'workouts.resumeWorkout' : 'workouts.startWorkout',
         )}
-      </Row>
+        icon="play"
+        onPress={() => startPlannedWorkout(workout)}
+      />
     </WorkoutHero>
   );
 }
-
-const styles = StyleSheet.create({
-  startButton: { flex: 1 },
-});

@@ -7,12 +7,19 @@ import { useWorkoutFormat } from '../../hooks/workouts/useWorkoutFormat';
 import { AppText } from '../AppText';
 import { DarkCard } from '../Card';
 import { MuscleMap } from '../exercises/MuscleMap';
+import { Icon } from '../Icon';
 import { Column, Row } from '../layout/Stack';
 import { Picture } from '../Picture';
+import { Touchable } from '../Touchable';
 
-type Props = { workout: Workout; caption: string; children?: ReactNode };
+type Props = {
+  workout: Workout;
+  caption: string;
+  onPress?: () => void;
+  children?: ReactNode;
+};
 
-export function WorkoutHero({ workout, caption, children }: Props): ReactNode {
+function WorkoutOverview({ workout, caption, onPress }: Props): ReactNode {
   const { describeWorkout } = useWorkoutFormat();
   const { formatMuscleGroups } = useExerciseFormat();
   const findExercise = useExerciseFinder();
@@ -28,37 +35,55 @@ export function WorkoutHero({ workout, caption, children }: Props): ReactNode {
   const muscleGroups = listMuscleGroups(mainDefinitions);
 
   return (
-    <DarkCard style={styles.card}>
-      <Row>
-        <Column flex={1} gap={3}>
-          <AppText variant="caption" color="textMuted">
-            {caption}
-          </AppText>
-          <AppText
-            role="heading"
-            variant="title"
-            numberOfLines={3}
-            maxFontSizeMultiplier={1.1}
-          >
-            {workout.title}
-          </AppText>
-          {workout.state !== 'done' && (
-            <AppText variant="small" color="textMuted">
+    <Row>
+      <Column flex={1} gap={3}>
+        <AppText variant="caption" color="textMuted">
+          {caption}
+        </AppText>
+        <AppText
+          role="heading"
+          variant="title"
+          numberOfLines={3}
+          maxFontSizeMultiplier={1.1}
+        >
+          {workout.title}
+        </AppText>
+        {workout.state !== 'done' && (
+          <Row gap={0}>
+            <AppText
+              variant="small"
+              color={onPress ? 'primary' : 'textMuted'}
+              style={styles.contents}
+            >
               {describeWorkout(workout)}
             </AppText>
-          )}
-          {muscleGroups.length > 0 && (
-            <AppText variant="small" color="textMuted">
-              {formatMuscleGroups(muscleGroups)}
-            </AppText>
-          )}
-        </Column>
-        {muscleGroups.length > 0 ? (
-          <MuscleMap exercises={mainDefinitions} height={136} />
-        ) : (
-          <Picture name="stopwatch" size={64} />
+            {onPress && <Icon name="chevron-right" size={18} color="primary" />}
+          </Row>
         )}
-      </Row>
+        {muscleGroups.length > 0 && (
+          <AppText variant="small" color="textMuted">
+            {formatMuscleGroups(muscleGroups)}
+          </AppText>
+        )}
+      </Column>
+      {muscleGroups.length > 0 ? (
+        <MuscleMap exercises={mainDefinitions} height={136} />
+      ) : (
+        <Picture name="stopwatch" size={64} />
+      )}
+    </Row>
+  );
+}
+
+export function WorkoutHero({ children, ...props }: Props): ReactNode {
+  const overview = <WorkoutOverview {...props} />;
+  return (
+    <DarkCard style={styles.card}>
+      {props.onPress ? (
+        <Touchable onPress={props.onPress}>{overview}</Touchable>
+      ) : (
+        overview
+      )}
       {children}
     </DarkCard>
   );
@@ -66,4 +91,5 @@ export function WorkoutHero({ workout, caption, children }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   card: { gap: 14 },
+  contents: { flexShrink: 1 },
 });

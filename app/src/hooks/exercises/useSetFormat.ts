@@ -1,21 +1,15 @@
-import {
-  hasSetResult,
-  type PersonalRecord,
-  type WorkoutSet,
-} from '@sorrel/domain';
+import { type PersonalRecord, type WorkoutSet } from '@sorrel/domain';
 import { secondsInMinute } from 'date-fns/constants';
-import { compact, uniq } from 'es-toolkit';
+import { compact } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../context/FormatContext';
-import { formatTimer, joinDetails } from '../../helpers/workoutFormat.helper';
+import { formatTimer } from '../../helpers/workoutFormat.helper';
 
 type SetFormatter = {
   /** "45 s", "30 min" or "2:30" */
   formatSeconds: (seconds: number) => string;
   /** "60 kg × 8", or "60 × 8" when compact */
   formatSet: (set: WorkoutSet, options?: { isCompact: boolean }) => string;
-  /** "3 sets · 60 kg × 8" when the sets are equal, and otherwise each set */
-  formatSets: (sets: WorkoutSet[]) => string;
   formatRecord: (record: Pick<PersonalRecord, 'metric' | 'value'>) => string;
 };
 
@@ -49,20 +43,6 @@ export function useSetFormat(): SetFormatter {
   return {
     formatSeconds,
     formatSet,
-    formatSets(sets) {
-      const texts = sets.map(set =>
-        set.isWarmUp
-          ? t('workouts.sets.warmUpSummary', { set: formatSet(set) })
-          : formatSet(set),
-      );
-      return uniq(texts).length > 1 ||
-        (sets.length === 1 && sets.some(hasSetResult))
-        ? joinDetails(...texts)
-        : joinDetails(
-            t('workouts.setCount', { count: sets.length }),
-            sets.some(hasSetResult) && texts[0],
-          );
-    },
     formatRecord({ metric, value }) {
       if (metric === 'reps') {
         return t('workouts.repCount', { count: value });

@@ -45,7 +45,11 @@ function navigateToLink(
     case 'workouts':
       return openTab({
         screen: 'WorkoutsTab',
-        params: { screen: 'Workouts', ...options },
+        params: {
+          screen: 'Workouts',
+          params: { section: 'planned' },
+          ...options,
+        },
       });
     case 'weight':
       return openTab({

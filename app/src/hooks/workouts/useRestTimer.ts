@@ -8,7 +8,7 @@ import {
   type RestTimer,
 } from '../../notifications/restTimer';
 import { useSetting } from '../useSetting';
-import { useTimerValue } from './useTimerValue';
+import { useTimerValue } from '../useTimerValue';
 
 type RestCountdown = { remainingSeconds: number; durationSeconds: number };
 

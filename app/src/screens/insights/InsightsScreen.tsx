@@ -23,7 +23,7 @@ type Period = (typeof PERIODS)[number];
 const PERIOD_DAY_COUNTS: Record<Period, number> = {
   week: 7,
   month: 30,
-  threeMonths: 90,
+  threeMonths: 91,
 };
 
 function EmptyPeriod({ isCurrent }: { isCurrent: boolean }): ReactNode {
@@ -103,7 +103,7 @@ export function InsightsScreen({
         range={range}
         onStep={direction => setPeriodOffset(periodOffset + direction)}
       />
-      <PeriodFigures range={range} />
+      <PeriodFigures key={period} range={range} />
     </Screen>
   );
 }

@@ -65,9 +65,16 @@ function ResultCard({
           <Figures
             variant="section"
             figures={compact([
-              { label: t('exercises.title'), value: String(exercises.length) },
               {
-                label: t('workouts.figures.sets'),
+                label: t('workouts.figures.exercises', {
+                  count: exercises.length,
+                }),
+                value: String(exercises.length),
+              },
+              {
+                label: t('workouts.figures.sets', {
+                  count: countSets(exercises),
+                }),
                 value: String(countSets(exercises)),
               },
               volumeKg > 0 && {

@@ -72,11 +72,27 @@ describe('planned', () => {
   it('skips the workout of today', async () => {
     const records = await openSection('Planned', [{}]);
 
-    await pressControl('View');
-    await pressControl('Options for Upper body');
-    await pressControl('Skip');
+    await chooseAction('Skip');
 
     expect(records.getRecord('workout', 'w0').state).toBe('skipped');
+  });
+
+  it('counts warm-up sets apart from the working sets', async () => {
+    const workingSet = { loadKg: 100, reps: 5 };
+    const sets = [
+      { loadKg: 50, reps: 5, isWarmUp: true },
+      workingSet,
+      workingSet,
+    ];
+    await openSection('Planned', [
+      { exercises: [buildWorkoutExercise('back-squat', sets)] },
+    ]);
+
+    await pressControl(/Upper body/);
+
+    expect(
+      screen.getByText('2 sets · 100 kg × 5 · 1 warm-up'),
+    ).toBeOnTheScreen();
   });
 
   it('marks a missed workout as done on its own date', async () => {

@@ -10,30 +10,30 @@ import {
   createScale,
   type Scale,
 } from '../../helpers/chart.helper';
-import { AxisLabel, DATE_AXIS_HEIGHT } from '../charts/ChartAxis';
-import { ChartCanvas } from '../charts/ChartCanvas';
+import { AxisLabel, DATE_AXIS_HEIGHT } from './ChartAxis';
+import { ChartCanvas } from './ChartCanvas';
 
-export type DailyBar = {
+export type ChartBar = {
   date: LocalDate;
   target: number;
   /** Stacked from the bottom up, in the unit of `target`. */
   segments: { color: ColorName; value: number }[];
 };
 
-type PlotProps = { bars: DailyBar[]; plotHeight: number; width: number };
+type PlotProps = { bars: ChartBar[]; plotHeight: number; width: number };
 type Props = Omit<PlotProps, 'width'> & {
   summary: string;
   selectedDate: LocalDate | null;
   onSelect: (date: LocalDate | null) => void;
 };
-type StackedBarProps = Pick<DailyBar, 'segments'> & {
+type StackedBarProps = Pick<ChartBar, 'segments'> & {
   x: number;
   width: number;
   getY: Scale;
 };
 
 const BAR_WIDTH_RATIO = 0.64;
-/** As fractions of a day's width. */
+/** As fractions of a column's width. */
 const TARGET_MARK_EDGES = [0.1, 0.9];
 const DATE_LABEL_COUNT = 4;
 const EMPTY_BAR_HEIGHT = 3;
@@ -85,7 +85,7 @@ const Plot = memo(function Plot({
 }: PlotProps): ReactNode {
   const { colors } = useTheme();
   const { formatDate } = useFormat();
-  const dayWidth = width / bars.length;
+  const columnWidth = width / bars.length;
   const max = Math.max(
     ...bars.flatMap(bar => [
       bar.target,
@@ -99,7 +99,7 @@ const Plot = memo(function Plot({
     .map(({ target }, index) =>
       buildLinePath(
         TARGET_MARK_EDGES.map(edge => ({
-          x: (index + edge) * dayWidth,
+          x: (index + edge) * columnWidth,
           y: getY(target),
         })),
       ),
@@ -112,8 +112,8 @@ const Plot = memo(function Plot({
         <StackedBar
           key={date}
           segments={segments}
-          x={(index + (1 - BAR_WIDTH_RATIO) / 2) * dayWidth}
-          width={dayWidth * BAR_WIDTH_RATIO}
+          x={(index + (1 - BAR_WIDTH_RATIO) / 2) * columnWidth}
+          width={columnWidth * BAR_WIDTH_RATIO}
           getY={getY}
         />
       ))}
@@ -128,7 +128,7 @@ const Plot = memo(function Plot({
           index % labelInterval === Math.floor(labelInterval / 2) && (
             <AxisLabel
               key={date}
-              x={(index + 0.5) * dayWidth}
+              x={(index + 0.5) * columnWidth}
               y={plotHeight + DATE_AXIS_HEIGHT / 2}
               text={formatDate(date, isWeek ? 'shortWeekday' : 'dayShortMonth')}
               anchor="middle"
@@ -139,8 +139,8 @@ const Plot = memo(function Plot({
   );
 });
 
-/** A bar for each day, with that day's target drawn across it. */
-export function DailyChart({
+/** Each bar has its target drawn across it. */
+export function BarChart({
   bars,
   plotHeight,
   summary,
@@ -149,7 +149,7 @@ export function DailyChart({
 }: Props): ReactNode {
   const { colors } = useTheme();
   const [width, setWidth] = useState(0);
-  const dayWidth = width / bars.length;
+  const columnWidth = width / bars.length;
   const height = plotHeight + DATE_AXIS_HEIGHT;
   const selectedIndex = bars.findIndex(bar => bar.date === selectedDate);
 
@@ -161,18 +161,18 @@ export function DailyChart({
       onWidthChange={setWidth}
       onInspect={x =>
         onSelect(
-          bars[clamp(Math.floor(x / dayWidth), 0, bars.length - 1)]?.date ??
+          bars[clamp(Math.floor(x / columnWidth), 0, bars.length - 1)]?.date ??
             null,
         )
       }
     >
       {selectedIndex >= 0 && (
         <Rect
-          x={selectedIndex * dayWidth}
+          x={selectedIndex * columnWidth}
           y={0}
-          width={dayWidth}
+          width={columnWidth}
           height={height}
-          rx={Math.min(8, dayWidth / 4)}
+          rx={Math.min(8, columnWidth / 4)}
           fill={colors.outline}
           opacity={0.5}
         />

@@ -1,7 +1,7 @@
 import { useCallback } from 'react';
-import { useDependencies } from '../../context/AppContext';
-import type { Subscribe } from '../../types/device.type';
-import { useExternalValue } from '../useExternalValue';
+import { useDependencies } from '../context/AppContext';
+import type { Subscribe } from '../types/device.type';
+import { useExternalValue } from './useExternalValue';
 
 const TICK_INTERVAL_MS = 250;
 
