@@ -2,10 +2,11 @@ import { EMAIL_CODE_LENGTH, parseCodeInput } from '@sorrel/domain';
 import { range } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { RADII } from '../../constants/layout';
 import { useTheme } from '../../context/ThemeContext';
 import { AppText } from '../AppText';
+import { AppTextInput } from '../forms/AppTextInput';
 import { Row } from '../layout/Stack';
 
 type Props = {
@@ -39,16 +40,15 @@ export function CodeInput({ code, hasError, onChange }: Props): ReactNode {
           </View>
         ))}
       </Row>
-      <TextInput
+      <AppTextInput
         aria-label={t('signIn.code.label')}
         value={code}
         onChangeText={text => onChange(parseCodeInput(text, code))}
-        // A tap must not move the hidden caret between the digits.
+        // A tap must not move the caret between the digits.
         selection={{ start: code.length }}
         inputMode="numeric"
         autoComplete="one-time-code"
         autoFocus
-        caretHidden
         style={[StyleSheet.absoluteFill, styles.input]}
       />
     </View>

@@ -4,6 +4,7 @@ import {
   type TargetInputs,
   type Targets,
 } from '@sorrel/domain';
+import { sumBy } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../context/FormatContext';
@@ -19,6 +20,21 @@ type Props = {
   adjustmentLabel?: string;
 };
 
+type TermRowProps = { label: string; kcal: number; subtotalKcal: number };
+
+/** Shows the difference between two rounded subtotals, so that the rows also add up in kJ. */
+function TermRow({ label, kcal, subtotalKcal }: TermRowProps): ReactNode {
+  const { formatQuantity, getDisplay } = useFormat();
+  const { convertToDisplay, convertToStored } = getDisplay('energy');
+  const difference =
+    Math.round(convertToDisplay(subtotalKcal + kcal)) -
+    Math.round(convertToDisplay(subtotalKcal));
+  const text = formatQuantity('energy', convertToStored(difference), {
+    hasSign: true,
+  });
+  return <FigureRow label={label} value={kcal === 0 ? `±${text}` : text} />;
+}
+
 /** The arithmetic behind a calorie target. */
 export function TargetsBreakdown({
   inputs,
@@ -30,8 +46,20 @@ export function TargetsBreakdown({
   const { formatQuantity } = useFormat();
   const breakdown = calculateEnergyBreakdown(inputs, today);
   const adjustmentKcal = targets.kcal - breakdown.targetKcal;
-  const formatTerm = (kcal: number): string =>
-    `${kcal === 0 ? '±' : ''}${formatQuantity('energy', kcal, { hasSign: true })}`;
+  const terms = [
+    { label: t('profile.targets.movement'), kcal: breakdown.movementKcal },
+    {
+      label: t(`profile.targets.goals.${inputs.goal}`),
+      kcal: breakdown.goalKcal,
+    },
+  ];
+  const corrections = [
+    { label: t('profile.targets.floor'), kcal: breakdown.floorKcal },
+    {
+      label: adjustmentLabel ?? t('profile.targets.adjustment'),
+      kcal: adjustmentKcal,
+    },
+  ].filter(({ kcal }) => kcal !== 0);
 
   return (
     <>
@@ -41,26 +69,16 @@ export function TargetsBreakdown({
           label={t('profile.targets.resting')}
           value={formatQuantity('energy', breakdown.restingKcal)}
         />
-        <FigureRow
-          label={t('profile.targets.movement')}
-          value={formatTerm(breakdown.movementKcal)}
-        />
-        <FigureRow
-          label={t(`profile.targets.goals.${inputs.goal}`)}
-          value={formatTerm(breakdown.goalKcal)}
-        />
-        {breakdown.floorKcal > 0 && (
-          <FigureRow
-            label={t('profile.targets.floor')}
-            value={formatTerm(breakdown.floorKcal)}
+        {[...terms, ...corrections].map((term, index, allTerms) => (
+          <TermRow
+            key={term.label}
+            {...term}
+            subtotalKcal={
+              breakdown.restingKcal +
+              sumBy(allTerms.slice(0, index), ({ kcal }) => kcal)
+            }
           />
-        )}
-        {adjustmentKcal !== 0 && (
-          <FigureRow
-            label={adjustmentLabel ?? t('profile.targets.adjustment')}
-            value={formatTerm(adjustmentKcal)}
-          />
-        )}
+        ))}
         <FigureRow
           label={t('water.title')}
           value={formatQuantity('volume', targets.waterMl)}
