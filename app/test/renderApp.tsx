@@ -55,6 +55,7 @@ export async function renderApp({
     getLocale: () => locale,
     openDatabase: memoize(_name => openMemoryDatabase()),
     secureStorage: new FakeSecureStorage(),
+    setColorScheme: jest.fn(),
     subscribeToResume: resumes.subscribe,
   };
 

@@ -20,6 +20,7 @@ export function BarcodeSection({
         label="Camera denied"
         onChange={isDenied => barcodeScanner.setPermission(!isDenied)}
       />
+      <p>Show a code to the open scanner:</p>
       {SAMPLE_CODES.map(({ label, value, format }) => (
         <button
           key={label}

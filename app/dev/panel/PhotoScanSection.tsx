@@ -20,14 +20,13 @@ export function PhotoScanSection({
     <section>
       <h2>Photo scan</h2>
       <PanelCheckbox
-        label="Camera allowed for photos"
-        isInitiallyChecked
-        onChange={isCameraAllowed =>
-          Object.assign(photoPicker, { isCameraAllowed })
+        label="Camera denied"
+        onChange={isDenied =>
+          Object.assign(photoPicker, { isCameraAllowed: !isDenied })
         }
       />
       <PanelSelect
-        label="Recognition delay, s"
+        label="Recognition delay (s)"
         values={DELAYS_SECONDS}
         onChange={setDelaySeconds}
       />

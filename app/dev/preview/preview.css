@@ -49,9 +49,9 @@ body:not(.wide) :focus {
 .wide iframe {
   flex: none;
   width: 390px;
-  height: min(844px, 100vh - 24px);
-  border: 0;
-  border-radius: 30px;
+  height: min(844px, 100vh - 32px);
+  border: 8px solid #0f172a;
+  border-radius: 26px;
   background: #f7faf8;
   box-shadow: 0 12px 40px rgb(15 23 42 / 18%);
 }

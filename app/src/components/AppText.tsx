@@ -27,6 +27,8 @@ export function AppText({
   const { colors } = useTheme();
   return (
     <Text
+      // Unlike `View`, `Text` does not translate `aria-live` for Android.
+      accessibilityLiveRegion={textProps['aria-live'] && 'polite'}
       {...textProps}
       style={[
         styles.text,

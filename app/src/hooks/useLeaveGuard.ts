@@ -3,7 +3,7 @@ import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useConfirmation } from '../context/ConfirmationContext';
 
-export function useDiscardConfirmation(): () => Promise<boolean> {
+function useDiscardConfirmation(): () => Promise<boolean> {
   const { t } = useTranslation();
   const requestConfirmation = useConfirmation();
   return () =>
@@ -14,6 +14,19 @@ export function useDiscardConfirmation(): () => Promise<boolean> {
       cancelLabel: t('common.discard.cancel'),
       isDestructive: true,
     });
+}
+
+/** For a form outside the navigator. Returns a function that calls `onClose`, and asks first when `isDirty`. */
+export function useCloseGuard(
+  isDirty: boolean,
+  onClose: () => void,
+): () => Promise<void> {
+  const confirmDiscard = useDiscardConfirmation();
+  return async () => {
+    if (!isDirty || (await confirmDiscard())) {
+      onClose();
+    }
+  };
 }
 
 /**

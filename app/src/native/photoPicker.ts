@@ -1,4 +1,5 @@
 import { MAX_SCAN_PHOTO_SIDE_PX } from '@sorrel/domain';
+import { File } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { PermissionsAndroid } from 'react-native';
 import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
@@ -52,7 +53,8 @@ export function createPhotoPicker(): PhotoPicker {
           `source ${source} returned no photo, with errorCode ${errorCode}`,
         );
       }
-      return resizePhoto(uri);
+      // `uri` is the picker's full-size copy in the app's cache, which can hold a location.
+      return resizePhoto(uri).finally(() => new File(uri).delete());
     },
   };
 }

@@ -17,6 +17,8 @@ type Props = {
   title?: string;
   /** The button that leaves the screen. `none` is for a tab's first screen, which gets a larger title. */
   leading?: keyof typeof LEADING_ICONS | 'none';
+  /** Replaces going back. */
+  onLeadingPress?: () => void;
   /** Controls at the end of the header. */
   children?: ReactNode;
 };
@@ -24,6 +26,7 @@ type Props = {
 export function ScreenHeader({
   title,
   leading = 'back',
+  onLeadingPress,
   children,
 }: Props): ReactNode {
   const { t } = useTranslation();
@@ -35,7 +38,7 @@ export function ScreenHeader({
         <IconButton
           icon={LEADING_ICONS[leading]}
           label={t(`common.${leading}`)}
-          onPress={navigation.goBack}
+          onPress={onLeadingPress ?? navigation.goBack}
         />
       )}
       {title !== undefined && (
@@ -43,6 +46,7 @@ export function ScreenHeader({
           role="heading"
           variant={leading === 'none' ? 'title' : 'heading'}
           numberOfLines={1}
+          maxFontSizeMultiplier={1}
           style={styles.title}
         >
           {title}

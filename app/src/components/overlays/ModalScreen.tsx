@@ -1,9 +1,5 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { useDiscardConfirmation } from '../../hooks/useLeaveGuard';
-import { AppText } from '../AppText';
-import { IconButton } from '../IconButton';
+import { useCloseGuard } from '../../hooks/useLeaveGuard';
 import { Screen } from '../layout/Screen';
 import { ScreenHeader } from '../layout/ScreenHeader';
 import { Overlay } from './Overlay';
@@ -23,38 +19,22 @@ type Props = {
 export function ModalScreen({
   title,
   headerAction,
-  isDirty,
+  isDirty = false,
   onClose,
   ...screenProps
 }: Props): ReactNode {
-  const { t } = useTranslation();
-  const confirmDiscard = useDiscardConfirmation();
-
-  async function dismissScreen(): Promise<void> {
-    if (!isDirty || (await confirmDiscard())) {
-      onClose();
-    }
-  }
+  const dismissScreen = useCloseGuard(isDirty, onClose);
 
   return (
     <Overlay label={title} onDismiss={dismissScreen}>
       <Screen
         {...screenProps}
         header={
-          <ScreenHeader leading="none">
-            <IconButton
-              icon="close"
-              label={t('common.close')}
-              onPress={dismissScreen}
-            />
-            <AppText
-              role="heading"
-              variant="heading"
-              numberOfLines={1}
-              style={styles.title}
-            >
-              {title}
-            </AppText>
+          <ScreenHeader
+            title={title}
+            leading="close"
+            onLeadingPress={dismissScreen}
+          >
             {headerAction}
           </ScreenHeader>
         }
@@ -62,7 +42,3 @@ export function ModalScreen({
     </Overlay>
   );
 }
-
-const styles = StyleSheet.create({
-  title: { flex: 1 },
-});

@@ -13,7 +13,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 import { GAP, PAGE_PADDING, RADII } from '../../constants/layout';
 import { useTheme } from '../../context/ThemeContext';
-import { useDiscardConfirmation } from '../../hooks/useLeaveGuard';
+import { useCloseGuard } from '../../hooks/useLeaveGuard';
 import { AppText } from '../AppText';
 import { FormScrollView } from '../layout/FormScrollView';
 import { Touchable } from '../Touchable';
@@ -43,7 +43,7 @@ export function Sheet({
   title,
   header,
   footer,
-  isDirty,
+  isDirty = false,
   isFullHeight,
   onClose,
   children,
@@ -51,19 +51,13 @@ export function Sheet({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  const confirmDiscard = useDiscardConfirmation();
+  const dismissSheet = useCloseGuard(isDirty, onClose);
   const offset = useSharedValue(ENTRY_OFFSET);
   const slideStyle = useAnimatedStyle(() => ({
     transform: [{ translateY: offset.get() }],
   }));
 
   useEffect(() => offset.set(withTiming(0, SLIDE_TIMING)), [offset]);
-
-  async function dismissSheet(): Promise<void> {
-    if (!isDirty || (await confirmDiscard())) {
-      onClose();
-    }
-  }
 
   const dragGesture = Gesture.Pan()
     .activeOffsetY(8)
