@@ -100,15 +100,13 @@ async function seedPosts({
   memberIds,
 }: GroupContext): Promise<void> {
   for (const { memberIndex, hoursAgo, text } of POSTS) {
-    await app
-      .get(FeedRepository)
-      .insertPost({
-        groupId,
-        id: randomUUID(),
-        userId: memberIds[memberIndex] ?? userId,
-        text,
-        at: subHours(Date.now(), hoursAgo),
-      });
+    await app.get(FeedRepository).insertPost({
+      groupId,
+      id: randomUUID(),
+      userId: memberIds[memberIndex] ?? userId,
+      text,
+      at: subHours(Date.now(), hoursAgo),
+    });
   }
 }
 
@@ -126,16 +124,14 @@ async function seedReactions({
     for (const [memberIndex, memberId] of otherMemberIds.entries()) {
       const typeIndex =
         (itemIndex * 2 + (memberIndex % 2)) % REACTION_TYPES.length;
-      await app
-        .get(FeedRepository)
-        .insertReaction({
-          groupId,
-          itemId: item.id,
-          userId: memberId,
-          type: REACTION_TYPES[typeIndex] ?? 'clap',
-          authorId: item.userId,
-          at: new Date(),
-        });
+      await app.get(FeedRepository).insertReaction({
+        groupId,
+        itemId: item.id,
+        userId: memberId,
+        type: REACTION_TYPES[typeIndex] ?? 'clap',
+        authorId: item.userId,
+        at: new Date(),
+      });
     }
   }
 }

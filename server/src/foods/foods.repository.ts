@@ -9,7 +9,7 @@ const DETAIL_COLUMNS = `name, brand, barcode, unit, kcal_per_100, protein_per_10
 export const FOOD_COLUMNS = `id, kind, publisher, source_ref, localized_names, synonyms, popularity, ${DETAIL_COLUMNS}`;
 const WRITTEN_COLUMNS = `${FOOD_COLUMNS}, search_words`;
 
-export type CustomFoodRow = Omit<CustomFood, 'isPerServing'> & { id: string };
+export type CustomFoodRow = CustomFood & { id: string };
 export type UpsertCounts = { addedCount: number; updatedCount: number };
 
 function qualifyWrittenColumns(table: string): string {
@@ -54,7 +54,7 @@ export class FoodsRepository {
 
   listCustomFoods(userId: string): Promise<CustomFoodRow[]> {
     return this.database.query(
-      `SELECT id, corrected_food_id, ${DETAIL_COLUMNS} FROM custom_foods WHERE user_id = $1 ORDER BY id`,
+      `SELECT id, corrected_food_id, is_per_serving, ${DETAIL_COLUMNS} FROM custom_foods WHERE user_id = $1 ORDER BY id`,
       [userId],
     );
   }

@@ -99,7 +99,9 @@ export class FoodsService {
         customFoods.map(food => convertCustomFood(food.id, food)),
         query,
       ),
-      ...catalogFoods.map(food => applyCorrection(food, customFoods, language)),
+      ...catalogFoods
+        .slice(0, MAX_RESULT_COUNT)
+        .map(food => applyCorrection(food, customFoods, language)),
     ];
     return uniqBy(foods, food => food.id).slice(0, MAX_RESULT_COUNT);
   }

@@ -71,14 +71,12 @@ describe('with the inference server down', () => {
   it("returns the coach's standard session", async () => {
     const user = await server.createUser();
 
-    const response = await user.api
-      .post('/coach')
-      .send({
-        goal: 'strength',
-        equipment: [],
-        minutes: 40,
-        level: 'beginner',
-      });
+    const response = await user.api.post('/coach').send({
+      goal: 'strength',
+      equipment: [],
+      minutes: 40,
+      level: 'beginner',
+    });
 
     expect(response.body.isStandard).toBe(true);
   });

@@ -67,11 +67,8 @@ export class FoodSearchService {
     if (query.length === 0) {
       return [];
     }
-    const [loggedFoods, genericFoods, products] = await Promise.all([
-      this.foodSearchRepository.listLoggedFoods(userId, query),
-      this.foodSearchRepository.listGenericFoods(query),
-      this.foodSearchRepository.listProducts(query),
-    ]);
+    const { loggedFoods, genericFoods, products } =
+      await this.foodSearchRepository.listCandidates(userId, query);
     return rankCatalogFoods(
       uniqBy([...loggedFoods, ...genericFoods, ...products], food => food.id),
       {
