@@ -36,6 +36,7 @@ function LogFoodSheets({
         measuredFood={measureFood(selectedFood)}
         target={target}
         origin={origin}
+        hasOwnUndo
         onAdded={entryTarget => {
           // The screen follows the entry, so that its check mark and Undo are in view.
           navigation.setParams(entryTarget);

@@ -78,6 +78,7 @@ export function RecipeDetailScreen({
         <PortionSheet
           measuredFood={{ food, amount: getDefaultAmount(food) }}
           target={target}
+          hasOwnUndo
           onAdded={entryTarget => navigation.popTo('LogFood', entryTarget)}
           onClose={() => setIsLogging(false)}
         />
