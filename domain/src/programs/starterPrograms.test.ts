@@ -28,3 +28,13 @@ it.each([
     ),
   ).toEqual(expectedEquipment);
 });
+
+it('asks for more load in the weeks in which the reps start again', () => {
+  const { days } = STARTER_PROGRAMS.find(({ id }) => id === 'starter-gym');
+
+  const daysWithNote = days.filter(
+    ({ day, template }) => day === 1 && template.exercises[0].notes,
+  );
+
+  expect(daysWithNote.map(({ week }) => week)).toEqual([4, 7]);
+});

@@ -11,16 +11,24 @@ import {
 
 /** A timed set grows by this much for each rep that the other sets gain. */
 const SECONDS_PER_REP_OFFSET = 5;
+const RAISE_LOAD_NOTE = 'Fewer reps this week, so add a little load.';
 
 function buildStarterExercise(
   { id, setCount, reps, seconds, restSeconds }: StarterExercise,
   repOffset: number,
+  weekIndex: number,
 ): WorkoutExercise {
   const sets = createSets(setCount, {
     reps: reps ? reps + repOffset : null,
     seconds: seconds ? seconds + repOffset * SECONDS_PER_REP_OFFSET : null,
   });
-  return createWorkoutExercise(getCatalogExercise(id), sets, restSeconds);
+  const exercise = getCatalogExercise(id);
+  const isLoadRaised =
+    weekIndex > 0 && repOffset === 0 && exercise.measure === 'load_reps';
+  return {
+    ...createWorkoutExercise(exercise, sets, restSeconds),
+    notes: isLoadRaised ? RAISE_LOAD_NOTE : null,
+  };
 }
 
 function buildStarterProgram({
@@ -35,7 +43,9 @@ function buildStarterProgram({
       day,
       template: createWorkoutTemplate(
         title,
-        exercises.map(exercise => buildStarterExercise(exercise, repOffset)),
+        exercises.map(exercise =>
+          buildStarterExercise(exercise, repOffset, weekIndex),
+        ),
       ),
     })),
   );

@@ -1,4 +1,4 @@
-import { takeWhile } from 'es-toolkit';
+import { takeRightWhile, takeWhile } from 'es-toolkit';
 import type { SetField, WorkoutSet } from './workout.ts';
 import { createSets } from './workoutSets.ts';
 
@@ -53,4 +53,11 @@ export function addWarmUpSet(sets: readonly WorkoutSet[]): WorkoutSet[] {
 export function listSetNumbers(sets: readonly WorkoutSet[]): (number | null)[] {
   let workingSetCount = 0;
   return sets.map(set => (set.isWarmUp ? null : ++workingSetCount));
+}
+
+/** The set after the last completed one. An earlier set that was skipped is not next. */
+export function findNextSet(
+  sets: readonly WorkoutSet[],
+): WorkoutSet | undefined {
+  return takeRightWhile(sets, set => !set.isDone)[0];
 }

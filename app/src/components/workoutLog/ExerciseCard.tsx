@@ -1,6 +1,7 @@
 import {
   appendSet,
   type Exercise,
+  findNextSet,
   hasStandardBar,
   isContinuousExercise,
   listSetFields,
@@ -98,7 +99,7 @@ function SetTable({
   const columns = listSetFields(sets, definition?.measure).map(field =>
     field === 'seconds' && isContinuous ? 'minutes' : field,
   );
-  const nextLoadKg = sets.find(set => !set.isDone)?.loadKg ?? 0;
+  const nextLoadKg = findNextSet(sets)?.loadKg ?? 0;
 
   return (
     <>

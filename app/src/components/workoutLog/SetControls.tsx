@@ -1,12 +1,13 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
+import { StyleSheet, type TextInputProps, View } from 'react-native';
 import { RADII } from '../../constants/layout';
 import { FONT_FAMILIES } from '../../constants/typography';
 import { useFormat } from '../../context/FormatContext';
 import { useTheme } from '../../context/ThemeContext';
 import type { SetColumn } from '../../hooks/workouts/useSetInputs';
 import { AppText } from '../AppText';
+import { AppTextInput } from '../forms/AppTextInput';
 import { Icon } from '../Icon';
 import { Row } from '../layout/Stack';
 import { Touchable } from '../Touchable';
@@ -63,13 +64,12 @@ export function SetInput({
   const { colors } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   return (
-    <TextInput
+    <AppTextInput
       {...inputProps}
       inputMode="decimal"
       maxLength={8}
       maxFontSizeMultiplier={1.2}
       selectTextOnFocus
-      cursorColor={colors.primary}
       onFocus={() => setIsFocused(true)}
       onBlur={event => {
         setIsFocused(false);
@@ -78,7 +78,7 @@ export function SetInput({
       style={[
         setTableStyles.input,
         styles.input,
-        { color: colors.text, borderColor: colors.transparent },
+        { borderColor: colors.transparent },
         !isCompleted && {
           backgroundColor: colors.background,
           borderColor: colors.border,
@@ -126,13 +126,11 @@ export const setTableStyles = StyleSheet.create({
 const styles = StyleSheet.create({
   input: {
     minHeight: 44,
-    padding: 0,
     borderRadius: 10,
     borderWidth: 1,
     fontFamily: FONT_FAMILIES.semibold,
     fontSize: 16,
     textAlign: 'center',
-    includeFontPadding: false,
   },
   checkbox: {
     height: 38,

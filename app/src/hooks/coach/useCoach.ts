@@ -1,10 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { CoachRequest } from '@sorrel/domain';
-import {
-  useMutation,
-  type UseMutationResult,
-  useQueryClient,
-} from '@tanstack/react-query';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { v4 as createUuid } from 'uuid';
 import { useApi, useUser } from '../../context/SessionContext';
 import { getErrorCode } from '../../services/apiClient';
@@ -17,6 +13,8 @@ import type {
 import { ACCOUNT_QUERY_KEY } from '../useAccount';
 import { useRecord } from '../useRecords';
 import { useSetting } from '../useSetting';
+
+const COACH_MUTATION_KEY = ['coachSession'];
 
 const LATEST_REQUEST: Setting<CoachRequest> = {
   key: 'latestCoachRequest',
@@ -47,18 +45,19 @@ export function useUnsavedCoachSession(): CoachSession | null {
 }
 
 /** Requests a session, then opens it, or the paywall when the quota is used. */
-export function useBuildCoachSession(): UseMutationResult<
-  CoachSession,
-  Error,
-  CoachRequest
-> {
+export function useBuildCoachSession(): {
+  buildSession: (request: CoachRequest) => void;
+  isPending: boolean;
+  error: Error | null;
+} {
   const api = useApi();
   const navigation = useNavigation<WorkoutsNavigation>();
   const queryClient = useQueryClient();
   const { storage, syncEngine } = useUser();
 
-  return useMutation({
-    async mutationFn(request) {
+  const mutation = useMutation({
+    mutationKey: COACH_MUTATION_KEY,
+    async mutationFn(request: CoachRequest) {
       // The server takes loads and recovery from the workouts that it has.
       await syncEngine.syncNow();
       const session = {
@@ -80,4 +79,15 @@ export function useBuildCoachSession(): UseMutationResult<
       }
     },
   });
+
+  return {
+    buildSession(request) {
+      // A double tap arrives before `isPending` renders, and its second request would exceed the quota.
+      if (queryClient.isMutating({ mutationKey: COACH_MUTATION_KEY }) === 0) {
+        mutation.mutate(request);
+      }
+    },
+    isPending: mutation.isPending,
+    error: mutation.error,
+  };
 }

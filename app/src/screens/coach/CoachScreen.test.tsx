@@ -1,5 +1,5 @@
 import { buildWorkout } from '@sorrel/domain/test';
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { buildErrorResponse } from '../../../test/FakeServer';
 import { fillField, pressControl, renderApp } from '../../../test/renderApp';
 
@@ -39,6 +39,17 @@ it('sends the chosen goal, equipment, minutes and level', async () => {
       },
     },
   ]);
+});
+
+it('sends one request for a double tap', async () => {
+  const { server } = await openCoach();
+  const button = screen.getByRole('button', { name: 'Build my session' });
+
+  fireEvent.press(button);
+  fireEvent.press(button);
+  await screen.findByText('Legs rest today.');
+
+  expect(server.listRequests('POST /coach')).toHaveLength(1);
 });
 
 it('shows the reason with the disclaimer', async () => {

@@ -101,7 +101,7 @@ export function CoachScreen(): ReactNode {
     initialValue: request.minutes,
     step: MINUTES_STEP,
   });
-  const { mutate: buildSession, isPending, error } = useBuildCoachSession();
+  const { buildSession, isPending, error } = useBuildCoachSession();
   if (!isOnline) {
     return <CoachOfflineScreen />;
   }

@@ -83,6 +83,18 @@ describe('sets', () => {
     expect(screen.getByLabelText('Bench press, set 1')).not.toBeChecked();
   });
 
+  it('shows the plates of the next set after a skipped warm-up', async () => {
+    await startWorkout({
+      sets: [{ loadKg: 40, isWarmUp: true }, {}, { loadKg: 100 }],
+    });
+
+    await completeSet(1);
+
+    expect(
+      screen.getByText('Each side of a 20 kg bar: 25 + 15'),
+    ).toBeOnTheScreen();
+  });
+
   it('asks for the reps of an empty set', async () => {
     await startWorkout();
 
