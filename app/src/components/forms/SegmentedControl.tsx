@@ -59,6 +59,7 @@ export function SegmentedControl<Value extends string>({
               weight="semibold"
               color={isSelected ? 'onPrimary' : 'primary'}
               numberOfLines={1}
+              adjustsFontSizeToFit
             >
               {getLabel(value)}
             </AppText>
