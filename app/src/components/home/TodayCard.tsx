@@ -88,6 +88,7 @@ function EnergyTerms({ summary }: SummaryProps): ReactNode {
             <AppText
               color="textMuted"
               numberOfLines={1}
+              adjustsFontSizeToFit
               maxFontSizeMultiplier={1.15}
             >
               {label}
