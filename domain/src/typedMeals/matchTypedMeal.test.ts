@@ -72,7 +72,7 @@ it.each([
   ['8 fl oz milk', 'Milk', 236.6],
   ['2 slices of bread', 'Bread', 64],
   ['two large eggs', 'Egg', 120],
-  ['eggs x2', 'Egg', 100],
+  ['eggs x2', 'Egg', 100], ['2 eggs (110g)', 'Egg', 110], ['I had 2 eggs for breakfast', 'Egg', 100],
   ['2x eggs', 'Egg', 100],
   ['half a banana', 'Banana', 59],
   ['½ banana', 'Banana', 59],

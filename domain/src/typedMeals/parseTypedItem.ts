@@ -33,8 +33,9 @@ const LEADING_PORTION_PATTERN = new RegExp(
   `^(?:${joinPatterns(PORTION_NAMES)}) ${PREPOSITION}`,
 );
 const LEADING_PREPOSITION_PATTERN = new RegExp(`^${PREPOSITION}`);
+/** In "2 eggs 110 g", the weight replaces the count. */
 const TRAILING_AMOUNT_PATTERN = new RegExp(
-  `^(.+?) ((?:${NUMBER}) ?(?:${joinPatterns(UNIT_SIZES)}))$`,
+  String.raw`^(?:\d+ )?(.+?) ((?:${NUMBER}) ?(?:${joinPatterns(UNIT_SIZES)}))$`,
 );
 const TRAILING_COUNT_PATTERN = /^(.+) [x×] ?(\d+)$/;
 
