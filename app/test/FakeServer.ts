@@ -22,7 +22,7 @@ export function buildErrorResponse(statusCode, code) {
   return new FakeResponse(statusCode, { statusCode, code, message: code });
 }
 
-export function buildAccount(overrides = {}) {
+function buildAccount() {
   return {
     id: TEST_SESSION.userId,
     email: TEST_SESSION.email,
@@ -30,7 +30,6 @@ export function buildAccount(overrides = {}) {
     premium: false,
     premiumUntil: null,
     remainingQuotas: { photoScans: 3, coachSessions: 1 },
-    ...overrides,
   };
 }
 

@@ -1,11 +1,12 @@
 import { MAX_SCAN_PHOTO_SIDE_PX } from '@sorrel/domain';
-import { File } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { PermissionsAndroid } from 'react-native';
 import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
 import type { Photo, PhotoPicker } from '../types/photoPicker.type';
 
 const JPEG_QUALITY = 0.8;
+const PHOTO_DIRECTORY_NAME = 'photos';
 
 /** The manifest declares the permission for barcodes, so Android also requires it for the camera app. */
 async function requestCameraPermission(): Promise<boolean> {
@@ -24,12 +25,17 @@ async function resizePhoto(sourceUri: string): Promise<Photo> {
   const resized = await context
     .resize({ width: Math.round(original.width * scale) })
     .renderAsync();
-  const { uri } = await resized.saveAsync({
+  const saved = await resized.saveAsync({
     format: SaveFormat.JPEG,
     compress: JPEG_QUALITY,
   });
   [context, original, resized].forEach(nativeObject => nativeObject.release());
 
+  const directory = new Directory(Paths.cache, PHOTO_DIRECTORY_NAME);
+  directory.create({ idempotent: true });
+  const file = new File(saved.uri);
+  await file.move(directory);
+  const { uri } = file;
   return { uri, file: { uri, type: 'image/jpeg', name: 'meal.jpg' } };
 }
 
@@ -55,6 +61,13 @@ export function createPhotoPicker(): PhotoPicker {
       }
       // `uri` is the picker's full-size copy in the app's cache, which can hold a location.
       return resizePhoto(uri).finally(() => new File(uri).delete());
+    },
+
+    async deletePhotos() {
+      const directory = new Directory(Paths.cache, PHOTO_DIRECTORY_NAME);
+      if (directory.exists) {
+        directory.delete();
+      }
     },
   };
 }

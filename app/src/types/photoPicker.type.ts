@@ -10,4 +10,6 @@ export type Photo = {
 export type PhotoPicker = {
   /** Requests the camera permission when it is needed. Rejects when the photo cannot be read. */
   pickPhoto: (source: PhotoSource) => Promise<Photo | 'canceled' | 'denied'>;
+  /** Deletes the app's copy of every picked photo. */
+  deletePhotos: () => Promise<void>;
 };

@@ -16,7 +16,8 @@ const LIST_SEPARATOR = /[;\n+]|,(?!\d)|(?<!\d),/;
 const PREPARATION_PATTERN =
   /, ?(raw|(?:un)?cooked|boiled|steamed|fried|grilled|dried|dry|canned|whole|black|white|roh|(?:un)?gekocht|gebraten)(?=$|[,;]| \d)/gi;
 /** The sentence around a list, as in "I had toast for breakfast". */
-const SENTENCE_PATTERN = /^(?:i )?(?:had|ate) | for (?:breakfast|lunch|dinner|a snack)\.?$/gi;
+const SENTENCE_PATTERN =
+  /^(?:i )?(?:had|ate) | for (?:breakfast|lunch|dinner|a snack)\.?$/gi;
 
 /** Tried in order on text that names no food, because "macaroni and cheese" is one. */
 const INNER_SEPARATORS = [
@@ -81,7 +82,8 @@ export function matchTypedMeal(
 
   const mealText = text
     .trim()
-    .replace(SENTENCE_PATTERN, '').replace(PREPARATION_PATTERN, ' $1')
+    .replace(SENTENCE_PATTERN, '')
+    .replace(PREPARATION_PATTERN, ' $1')
     .replace(/(\d|one|two) and a half /gi, '$1 1/2 ');
   // "Tuna, canned in water" is one food, but "oats, milk" is not oat milk.
   const isSingleFood =

@@ -33,15 +33,18 @@ export function FoodRow({
     food.brand,
     hasEnergyDensity && formatEnergyDensity(food),
   ]);
-  const amountDetails = amount
-    ? [
-        formatAmount({ food, amount }),
-        formatQuantity(
-          'energy',
-          calculateMeasuredNutrients({ food, amount }).kcal,
-        ),
-      ]
-    : [];
+  const isSameAsDensity =
+    hasEnergyDensity && amount?.portion === null && amount.count === 100;
+  const amountDetails =
+    amount && !isSameAsDensity
+      ? [
+          formatAmount({ food, amount }),
+          formatQuantity(
+            'energy',
+            calculateMeasuredNutrients({ food, amount }).kcal,
+          ),
+        ]
+      : [];
   const lines = hasEnergyDensity
     ? [description, amountDetails]
     : [[...description, ...amountDetails]];
@@ -49,6 +52,8 @@ export function FoodRow({
     <ListRow
       leading={<FoodTile food={food} />}
       title={food.name}
+      // Official names often differ only at their end.
+      maxTitleLineCount={hasEnergyDensity ? 4 : 2}
       badge={<FoodSourceBadge food={food} />}
       subtitle={compact(lines.map(parts => parts.join(' · '))).join('\n')}
       trailing={trailing}

@@ -10,6 +10,7 @@ import { Column, Row } from './Stack';
 type Props = {
   title: string;
   titleColor?: ColorName;
+  maxTitleLineCount?: number;
   /** Follows the title on its line. */
   badge?: ReactNode;
   subtitle?: ReactNode;
@@ -26,6 +27,7 @@ type Props = {
 export function ListRow({
   title,
   titleColor,
+  maxTitleLineCount = 2,
   badge,
   subtitle,
   value,
@@ -42,7 +44,7 @@ export function ListRow({
           <AppText
             variant="label"
             color={titleColor}
-            numberOfLines={2}
+            numberOfLines={maxTitleLineCount}
             style={styles.title}
           >
             {title}

@@ -24,6 +24,7 @@ export function SignOutButton(): ReactNode {
       await Promise.all([
         sessionManager.signOut('requested'),
         dependencies.sharing.deleteSharedFiles(),
+        dependencies.photoPicker.deletePhotos(),
       ]);
     }
   }

@@ -20,6 +20,7 @@ export function useAccountDeletion(): UseMutationResult<void, Error, void> {
         eraseUserStorage(storage);
       }
       await dependencies.sharing.deleteSharedFiles();
+      await dependencies.photoPicker.deletePhotos();
     },
   });
 }

@@ -70,6 +70,17 @@ describe('deletion', () => {
     ).toBeDisabled();
   });
 
+  it("deletes the phone's meal photos", async () => {
+    const app = await openSettings('Delete account', {
+      'DELETE /me': () => null,
+    });
+    await app.photoPicker.pickPhoto('camera');
+
+    await confirmDeletion();
+
+    expect(app.photoPicker.photoUris).toEqual([]);
+  });
+
   it("erases the phone's records", async () => {
     const app = await openSettings('Delete account', {
       'DELETE /me': () => null,
