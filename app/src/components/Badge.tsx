@@ -5,6 +5,7 @@ import type { ColorName } from '../constants/colors';
 import { RADII } from '../constants/layout';
 import { useTheme } from '../context/ThemeContext';
 import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
 import { Picture } from './Picture';
 
 export const TONE_COLORS = {
@@ -15,15 +16,31 @@ export const TONE_COLORS = {
 } satisfies Record<string, Record<'background' | 'content', ColorName>>;
 
 export type ColorTone = keyof typeof TONE_COLORS;
-type Props = { label: string; tone?: ColorTone; picture?: PictureName };
+type Props = {
+  label: string;
+  tone?: ColorTone;
+  picture?: PictureName;
+  icon?: IconName;
+};
 
-export function Badge({ label, tone = 'primary', picture }: Props): ReactNode {
+export function Badge({
+  label,
+  tone = 'primary',
+  picture,
+  icon,
+}: Props): ReactNode {
   const { colors } = useTheme();
   const { background, content } = TONE_COLORS[tone];
   return (
     <View style={[styles.badge, { backgroundColor: colors[background] }]}>
       {picture && <Picture name={picture} size={13} />}
-      <AppText variant="badge" color={content}>
+      {icon && <Icon name={icon} size={12} color={content} />}
+      <AppText
+        variant="badge"
+        color={content}
+        numberOfLines={1}
+        style={styles.label}
+      >
         {label}
       </AppText>
     </View>
@@ -39,4 +56,5 @@ const styles = StyleSheet.create({
     paddingVertical: 2,
     borderRadius: RADII.pill,
   },
+  label: { flexShrink: 1 },
 });

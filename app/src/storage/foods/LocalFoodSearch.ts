@@ -26,20 +26,15 @@ type LocalResults = {
 
 /** Searches the user's own, logged and cached foods without a network. */
 export class LocalFoodSearch {
-  private readonly personalIndex: FoodIndex;
+  /** Built at the first search, so that opening a screen does not wait for it. */
+  private personalIndex?: FoodIndex;
   private readonly loggedIds: Set<string>;
 
   constructor(
     private readonly library: FoodLibrary,
-    loggedFoods: readonly Food[],
+    private readonly loggedFoods: readonly Food[],
   ) {
     this.loggedIds = new Set(loggedFoods.map(food => food.id));
-    this.personalIndex = new FoodIndex(
-      uniqBy(
-        [...library.customFoods, ...library.recipeFoods, ...loggedFoods],
-        food => food.id,
-      ),
-    );
   }
 
   searchFoods(query: string): LocalResults {
@@ -91,6 +86,13 @@ export class LocalFoodSearch {
   }
 
   private listMatches(query: string, sortKeys: SortKey[]): FoodMatch[] {
+    const { customFoods, recipeFoods } = this.library;
+    this.personalIndex ??= new FoodIndex(
+      uniqBy(
+        [...customFoods, ...recipeFoods, ...this.loggedFoods],
+        food => food.id,
+      ),
+    );
     const matches = [
       ...this.personalIndex.findMatches(query),
       ...this.library.cache.findMatches(query),
