@@ -3,6 +3,7 @@ import {
   openPhotoScan,
   takePhoto,
 } from './support/photoScan.ts';
+import { reloadApp } from './support/reloadApp.ts';
 import {
   callServer,
   createAccount,
@@ -63,7 +64,7 @@ test('an unconfirmed result survives process death', async ({ page }) => {
   await takePhoto(page);
   await fillField(page, 'Amount of Chicken breast', '150');
 
-  await page.reload();
+  await reloadApp(page);
   await openPhotoScan(page);
 
   await expect(page.getByLabel('Amount of Chicken breast')).toHaveValue('150');

@@ -1,5 +1,6 @@
 import { addDays } from '@sorrel/domain';
 import { buildWorkout } from '@sorrel/domain/test';
+import { reloadApp } from './support/reloadApp.ts';
 import {
   createAccount,
   expect,
@@ -41,7 +42,7 @@ test('keeps a workout in progress across a reload while offline', async ({
   await fillField(page, 'Bench press, set 2, load', '62,5');
   await expect(page.getByText(/20 \+ 1.25/)).toBeVisible();
 
-  await page.reload();
+  await reloadApp(page);
   await pressControl(page, 'Return to Upper body');
 
   await expect(
