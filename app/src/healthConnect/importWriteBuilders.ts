@@ -3,6 +3,7 @@ import {
   convertToDiaryEntry,
   convertToWeightEntry,
   convertToWorkout,
+  FALLBACK_WEIGHT_KG,
   getLocalDate,
   type HealthDataType,
   type HealthRecord,
@@ -24,8 +25,6 @@ type WriteBuilder = (
 ) => Promise<RecordWrite>;
 
 const MIN_DATE = '1900-01-01';
-/** For a user who deleted every weight entry. */
-const FALLBACK_WEIGHT_KG = 70;
 
 /** A day keeps its latest measurement. */
 const buildWeightWrite: WriteBuilder = async (

@@ -1,5 +1,4 @@
 import { secondsInHour, secondsInMinute } from 'date-fns/constants';
-import { compact } from 'es-toolkit';
 
 /** "0:54", "18:42" or "1:05:00". */
 export function formatTimer(totalSeconds: number): string {
@@ -10,10 +9,4 @@ export function formatTimer(totalSeconds: number): string {
   return hours > 0
     ? `${hours}:${padDigits(minutes)}:${seconds}`
     : `${minutes}:${seconds}`;
-}
-
-export function joinDetails(
-  ...details: (string | false | null | undefined)[]
-): string {
-  return compact(details).join(' · ');
 }

@@ -19,6 +19,10 @@ export function countDaysBetween(start: LocalDate, end: LocalDate): number {
   return (Date.parse(end) - Date.parse(start)) / millisecondsInDay;
 }
 
+export function getDayOfMonth(date: LocalDate): number {
+  return Number(date.slice(8));
+}
+
 /** Returns 0 for Monday through 6 for Sunday. */
 export function getWeekdayIndex(date: LocalDate): number {
   return (new Date(date).getUTCDay() + 6) % DAYS_PER_WEEK;

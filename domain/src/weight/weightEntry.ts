@@ -9,6 +9,9 @@ import {
 export const WEIGHT_KG_RANGE = { min: 25, max: 350 };
 
 /** Its id is its date, which keeps one entry per day across devices. */
+/** Estimates of energy use this for a user who has deleted every weight entry. */
+export const FALLBACK_WEIGHT_KG = 70;
+
 export const weightEntrySchema = z.object({
   date: localDateSchema,
   kg: createRangeSchema(WEIGHT_KG_RANGE),

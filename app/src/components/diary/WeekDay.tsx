@@ -1,3 +1,4 @@
+import { getDayOfMonth } from '@sorrel/domain';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { RADII } from '../../constants/layout';
@@ -43,7 +44,7 @@ export function WeekDay({
         color="brand"
       >
         <AppText variant="small" weight="semibold" maxFontSizeMultiplier={1.2}>
-          {Number(date.slice(8))}
+          {getDayOfMonth(date)}
         </AppText>
       </ProgressRing>
     </>

@@ -7,7 +7,7 @@ import { capitalize } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { joinDetails } from '../../helpers/workoutFormat.helper';
+import { joinDetails } from '../../helpers/joinDetails.helper';
 import { AppText } from '../AppText';
 import { Card, DarkCard } from '../Card';
 import { Icon } from '../Icon';

@@ -13,7 +13,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { type Formatter, useFormat } from '../../context/FormatContext';
 import { getValueRange } from '../../helpers/chart.helper';
-import { joinDetails } from '../../helpers/workoutFormat.helper';
+import { joinDetails } from '../../helpers/joinDetails.helper';
 import { useSetFormat } from '../../hooks/exercises/useSetFormat';
 import type { LoggedExercise } from '../../storage/workoutQueries';
 import { AppText } from '../AppText';

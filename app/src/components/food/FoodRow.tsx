@@ -6,6 +6,7 @@ import {
 import { compact } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { useFormat } from '../../context/FormatContext';
+import { joinDetails } from '../../helpers/joinDetails.helper';
 import { useFoodFormat } from '../../hooks/foods/useFoodFormat';
 import { ListRow } from '../layout/ListRow';
 import { FoodSourceBadge } from './FoodSourceBadge';
@@ -55,7 +56,7 @@ export function FoodRow({
       // Official names often differ only at their end.
       maxTitleLineCount={hasEnergyDensity ? 4 : 2}
       badge={<FoodSourceBadge food={food} />}
-      subtitle={compact(lines.map(parts => parts.join(' · '))).join('\n')}
+      subtitle={compact(lines.map(parts => joinDetails(...parts))).join('\n')}
       trailing={trailing}
       onPress={onPress}
     />

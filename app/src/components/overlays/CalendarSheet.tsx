@@ -2,6 +2,7 @@ import {
   addDays,
   type DateRange,
   DAYS_PER_WEEK,
+  getDayOfMonth,
   getWeekRange,
   listDates,
   type LocalDate,
@@ -72,7 +73,7 @@ function DayCell({
         ]}
       >
         <AppText variant="label" color={isSelected ? 'onPrimary' : 'text'}>
-          {Number(date.slice(8))}
+          {getDayOfMonth(date)}
         </AppText>
       </View>
     </Touchable>

@@ -4,12 +4,12 @@ import {
   type FoodAmount,
   getTotalAmount,
 } from '@sorrel/domain';
-import { compact } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { PAGE_PADDING } from '../../constants/layout';
 import { useFormat } from '../../context/FormatContext';
+import { joinDetails } from '../../helpers/joinDetails.helper';
 import type { AmountInput } from '../../hooks/foods/useAmountInput';
 import { useFoodFormat } from '../../hooks/foods/useFoodFormat';
 import { AppText } from '../AppText';
@@ -56,7 +56,7 @@ function FoodHeader({
           <FoodSourceBadge food={food} />
           <Column flex={1}>
             <AppText variant="caption" color="textMuted" numberOfLines={2}>
-              {compact([food.brand, formatEnergyDensity(food)]).join(' · ')}
+              {joinDetails(food.brand, formatEnergyDensity(food))}
             </AppText>
           </Column>
         </Row>
@@ -144,7 +144,7 @@ export function AmountSheet({
       <Stepper
         label={t('portion.amount')}
         text={input.text}
-        unitLabel={compact(unitLabels).join(' · ')}
+        unitLabel={joinDetails(...unitLabels)}
         error={input.error}
         autoFocus={autoFocus}
         onChangeText={input.setText}

@@ -1,4 +1,4 @@
-import type { LocalDate, Meal } from '@sorrel/domain';
+import type { DateRange, LocalDate, Meal } from '@sorrel/domain';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../context/FormatContext';
@@ -36,9 +36,13 @@ export function MealRow({
 
 export function DayRow({
   date,
+  calendarTitle,
+  range,
   onSelect,
 }: {
   date: LocalDate;
+  calendarTitle?: string;
+  range?: Partial<DateRange>;
   onSelect: (date: LocalDate) => void;
 }): ReactNode {
   const { t } = useTranslation();
@@ -54,7 +58,8 @@ export function DayRow({
       />
       {isOpen && (
         <CalendarSheet
-          title={t('diary.chooseDay')}
+          title={calendarTitle ?? t('diary.chooseDay')}
+          range={range}
           selectedDate={date}
           onSelect={onSelect}
           onClose={() => setIsOpen(false)}

@@ -4,7 +4,7 @@ import { differenceBy, partition, sortBy, uniq } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { v4 as createUuid } from 'uuid';
-import { joinDetails } from '../../helpers/workoutFormat.helper';
+import { joinDetails } from '../../helpers/joinDetails.helper';
 import { useExerciseFinder } from '../../hooks/exercises/useExercises';
 import {
   useProgram,

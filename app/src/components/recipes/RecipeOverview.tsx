@@ -1,10 +1,10 @@
 import { type Food, listStepTexts, type Recipe } from '@sorrel/domain';
-import { compact } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GAP } from '../../constants/layout';
 import { useFormat } from '../../context/FormatContext';
+import { joinDetails } from '../../helpers/joinDetails.helper';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
 import { FoodTile } from '../food/FoodTile';
@@ -23,7 +23,7 @@ export function RecipeOverview({ recipe, food }: Props): ReactNode {
   const stepTexts = listStepTexts(recipe);
   const details = [
     t('recipes.servings', { count: recipe.servings }),
-    food.servingG &&
+    food.servingG !== null &&
       t('recipes.servingWeight', {
         amount: formatQuantity('g', food.servingG, { decimalCount: 0 }),
       }),
@@ -36,7 +36,7 @@ export function RecipeOverview({ recipe, food }: Props): ReactNode {
           <AppText role="heading" variant="heading">
             {recipe.name}
           </AppText>
-          <AppText color="textMuted">{compact(details).join(' · ')}</AppText>
+          <AppText color="textMuted">{joinDetails(...details)}</AppText>
         </Column>
       </Row>
       <ServingNutrientsCard

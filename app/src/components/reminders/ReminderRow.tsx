@@ -3,11 +3,11 @@ import {
   type ReminderKind,
   type ReminderSchedule,
 } from '@sorrel/domain';
-import { compact } from 'es-toolkit';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { PictureName } from '../../assets/pictures.data';
 import { useFormat } from '../../context/FormatContext';
+import { joinDetails } from '../../helpers/joinDetails.helper';
 import { useWeekdayNames } from '../../hooks/reminders/useWeekdayNames';
 import { Toggle } from '../forms/Toggle';
 import { ListRow } from '../layout/ListRow';
@@ -56,7 +56,7 @@ function useScheduleText(
             kind === 'workout' ? 'reminders.workoutDays' : 'reminders.everyDay',
           ),
       ];
-  return compact(parts).join(' · ');
+  return joinDetails(...parts);
 }
 
 export function ReminderRow({ kind, schedule, onChange }: Props): ReactNode {

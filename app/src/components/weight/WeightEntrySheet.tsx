@@ -1,16 +1,14 @@
-import type { LocalDate, WeightEntry } from '@sorrel/domain';
+import type { WeightEntry } from '@sorrel/domain';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFormat } from '../../context/FormatContext';
 import { useToday } from '../../hooks/useClock';
 import { useWeightActions } from '../../hooks/weight/useWeightActions';
 import { useWeightField } from '../../hooks/weight/useWeightField';
 import { Button } from '../Button';
 import { Stepper } from '../forms/Stepper';
 import { ListCard } from '../layout/ListCard';
-import { ListRow } from '../layout/ListRow';
-import { CalendarSheet } from '../overlays/CalendarSheet';
 import { Sheet } from '../overlays/Sheet';
+import { DayRow } from '../portion/LogTargetRows';
 
 type Props = {
   /** The entry to edit. Without it, the sheet logs a new one. */
@@ -18,36 +16,8 @@ type Props = {
   initialKg: number | null;
   onClose: () => void;
 };
-type DateRowProps = { date: LocalDate; onChange: (date: LocalDate) => void };
 
 const WEIGHT_STEP = 0.1;
-
-function DateRow({ date, onChange }: DateRowProps): ReactNode {
-  const { t } = useTranslation();
-  const { formatRelativeDate } = useFormat();
-  const today = useToday();
-  const [isCalendarOpen, setIsCalendarOpen] = useState(false);
-  return (
-    <>
-      <ListCard>
-        <ListRow
-          title={t('weight.day')}
-          value={formatRelativeDate(date, today)}
-          onPress={() => setIsCalendarOpen(true)}
-        />
-      </ListCard>
-      {isCalendarOpen && (
-        <CalendarSheet
-          title={t('weight.day')}
-          selectedDate={date}
-          range={{ end: today }}
-          onSelect={onChange}
-          onClose={() => setIsCalendarOpen(false)}
-        />
-      )}
-    </>
-  );
-}
 
 export function WeightEntrySheet({
   entry,
@@ -86,7 +56,14 @@ export function WeightEntrySheet({
         autoFocus={!entry}
         onSubmitEditing={submitForm}
       />
-      <DateRow date={date} onChange={setDate} />
+      <ListCard>
+        <DayRow
+          date={date}
+          calendarTitle={t('weight.day')}
+          range={{ end: today }}
+          onSelect={setDate}
+        />
+      </ListCard>
       {entry && (
         <Button
           label={t('weight.delete')}

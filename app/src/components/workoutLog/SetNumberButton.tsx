@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useExerciseEditor } from '../../context/ExerciseEditorContext';
 import { useToast } from '../../context/ToastContext';
-import { insertItem, removeItem } from '../../helpers/exerciseEditor.helper';
+import { insertItem, removeItem } from '../../helpers/list.helper';
 import { AppText } from '../AppText';
 import { MenuSheet } from '../overlays/MenuSheet';
 import { Touchable } from '../Touchable';

@@ -4,14 +4,12 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { PictureName } from '../../assets/pictures.data';
-import { RADII } from '../../constants/layout';
-import { useTheme } from '../../context/ThemeContext';
 import { getExercisePicture } from '../../helpers/exercisePicture.helper';
 import { AppText } from '../AppText';
 import { ExercisePicker } from '../exercises/ExercisePicker';
+import { OptionTile } from '../forms/OptionTile';
 import { Column, Row } from '../layout/Stack';
 import { Picture } from '../Picture';
-import { Touchable } from '../Touchable';
 
 /** `null` is strength training without named exercises. */
 type Props = {
@@ -41,21 +39,12 @@ function ActivityOption({
   isSelected,
   onPress,
 }: OptionProps): ReactNode {
-  const { colors } = useTheme();
   return (
-    <Touchable
+    <OptionTile
       role="radio"
-      aria-checked={isSelected}
+      isSelected={isSelected}
       onPress={onPress}
-      style={[
-        styles.option,
-        {
-          backgroundColor: isSelected
-            ? colors.primaryContainer
-            : colors.surface,
-          borderColor: isSelected ? colors.primary : colors.border,
-        },
-      ]}
+      style={styles.option}
     >
       <Picture name={picture} size={36} />
       <AppText
@@ -66,7 +55,7 @@ function ActivityOption({
       >
         {label}
       </AppText>
-    </Touchable>
+    </OptionTile>
   );
 }
 
@@ -118,13 +107,5 @@ export function ActivityGrid({ activity, onSelect }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  option: {
-    flex: 1,
-    alignItems: 'center',
-    gap: 6,
-    paddingVertical: 12,
-    paddingHorizontal: 2,
-    borderRadius: RADII.field,
-    borderWidth: 1,
-  },
+  option: { paddingHorizontal: 2 },
 });

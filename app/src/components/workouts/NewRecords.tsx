@@ -3,7 +3,7 @@ import { type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useUser } from '../../context/SessionContext';
 import { listRecordsBefore } from '../../helpers/exerciseHistory.helper';
-import { joinDetails } from '../../helpers/workoutFormat.helper';
+import { joinDetails } from '../../helpers/joinDetails.helper';
 import { useSetFormat } from '../../hooks/exercises/useSetFormat';
 import { AppText } from '../AppText';
 import { ListCard } from '../layout/ListCard';

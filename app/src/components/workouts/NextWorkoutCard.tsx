@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { getProgramWorkoutId } from '@sorrel/domain';
-import { type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../context/FormatContext';
-import { joinDetails } from '../../helpers/workoutFormat.helper';
+import { joinDetails } from '../../helpers/joinDetails.helper';
 import { useToday } from '../../hooks/useClock';
 import { useRecord } from '../../hooks/useRecords';
 import { useStartWorkout } from '../../hooks/workouts/useStartWorkout';
-import { type WorkoutRecord } from '../../storage/workoutQueries';
+import type { WorkoutRecord } from '../../storage/workoutQueries';
 import type { WorkoutsNavigation } from '../../types/routes/workouts.type';
 import { Button } from '../Button';
 import { WorkoutHero } from './WorkoutHero';

@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native';
 import { useFormat } from '../../context/FormatContext';
 import { useUser } from '../../context/SessionContext';
 import { useTheme } from '../../context/ThemeContext';
-import { joinDetails } from '../../helpers/workoutFormat.helper';
+import { joinDetails } from '../../helpers/joinDetails.helper';
 import { useToday } from '../../hooks/useClock';
 import { useRecords } from '../../hooks/useRecords';
 import { useWriteRecords } from '../../hooks/useWriteRecords';

@@ -8,7 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormat } from '../../context/FormatContext';
 import { useTheme } from '../../context/ThemeContext';
-import { joinDetails } from '../../helpers/workoutFormat.helper';
+import { joinDetails } from '../../helpers/joinDetails.helper';
 import { useToday } from '../../hooks/useClock';
 import { useWorkoutFormat } from '../../hooks/workouts/useWorkoutFormat';
 import { useWorkouts } from '../../hooks/workouts/useWorkouts';

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { LocalDate } from '@sorrel/domain';
+import { getDayOfMonth } from '@sorrel/domain';
 import type { ComponentProps, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { RADII } from '../../constants/layout';
@@ -47,10 +47,6 @@ export function DayTile({
       </AppText>
     </View>
   );
-}
-
-function getDayOfMonth(date: LocalDate): number {
-  return Number(date.slice(8));
 }
 
 /** Opens the workout's details. */

@@ -5,7 +5,7 @@ import {
 } from '@sorrel/domain';
 import { capitalize } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
-import { joinDetails } from '../../helpers/workoutFormat.helper';
+import { joinDetails } from '../../helpers/joinDetails.helper';
 
 type ExerciseFormatter = {
   /** "Chest, back, shoulders" */

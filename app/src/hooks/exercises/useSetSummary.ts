@@ -5,7 +5,7 @@ import {
 } from '@sorrel/domain';
 import { compact, partition, uniq } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
-import { joinDetails } from '../../helpers/workoutFormat.helper';
+import { joinDetails } from '../../helpers/joinDetails.helper';
 import { useSetFormat } from './useSetFormat';
 
 /** Returns a function that gives "3 sets · 60 kg × 8", or each set when they differ, and then the notes. */

@@ -7,6 +7,7 @@ import {
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../context/FormatContext';
 import { getMemberName } from '../../helpers/groupText.helper';
+import { joinDetails } from '../../helpers/joinDetails.helper';
 import { useToday } from '../useClock';
 import { useViewerId } from './useGroups';
 
@@ -62,7 +63,7 @@ export function useChallengeText(challenge: Challenge): ChallengeText {
         count: countChallengeDays(challenge),
       }),
     }),
-    status: [
+    status: joinDetails(
       formatTiming(),
       t(
         state === 'ended'
@@ -70,7 +71,7 @@ export function useChallengeText(challenge: Challenge): ChallengeText {
           : 'groups.challenge.takingPart',
         { count: leaderboard.length },
       ),
-    ].join(' · '),
+    ),
     result: state === 'ended' ? formatResult() : undefined,
   };
 }

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../context/FormatContext';
 import { useToast } from '../../context/ToastContext';
+import { insertItem } from '../../helpers/list.helper';
 import { createNumberField } from '../../helpers/numberField.helper';
 import type { SetScanDraft } from './useScanDraft';
 
@@ -32,8 +33,7 @@ function upsertItem(
   item: DraftItem,
   index: number,
 ): DraftItem[] {
-  const otherItems = omitItem(items, item);
-  return [...otherItems.slice(0, index), item, ...otherItems.slice(index)];
+  return insertItem(omitItem(items, item), index, item);
 }
 
 export function useDraftItems(

@@ -1,13 +1,11 @@
 import {
   calculateAverageMet,
   estimateKcalBurned,
+  FALLBACK_WEIGHT_KG,
   type Workout,
 } from '@sorrel/domain';
 import { useExerciseFinder } from '../exercises/useExercises';
 import { useLatestWeightKg } from '../settings/useLatestWeightKg';
-
-/** Used only when the user has deleted every weight entry. */
-const FALLBACK_WEIGHT_KG = 70;
 
 /** Returns a function that suggests a workout's kcal for the user's latest weight. */
 export function useKcalEstimate(): (

@@ -5,7 +5,7 @@ import {
 } from '@sorrel/domain';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../context/FormatContext';
-import { joinDetails } from '../../helpers/workoutFormat.helper';
+import { joinDetails } from '../../helpers/joinDetails.helper';
 
 type WorkoutFormatter = {
   formatVolume: (volumeKg: number) => string;

@@ -1,5 +1,4 @@
 import type { RecordType } from '@sorrel/domain';
-import { compact } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { PictureName } from '../../assets/pictures.data';
@@ -16,6 +15,7 @@ import { Notice } from '../../components/states/Notice';
 import { useFormat } from '../../context/FormatContext';
 import { useUser } from '../../context/SessionContext';
 import { getErrorText } from '../../helpers/errorText.helper';
+import { joinDetails } from '../../helpers/joinDetails.helper';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import {
   useSyncStatus,
@@ -53,7 +53,7 @@ function UnsyncedRow({ record }: { record: UnsyncedRecord }): ReactNode {
     <ListRow
       leading={<Tile picture={RECORD_PICTURES[record.type]} />}
       title={record.name ?? t(`sync.recordTypes.${record.type}`)}
-      subtitle={compact(details).join(' · ')}
+      subtitle={joinDetails(...details)}
       value={
         <Badge
           label={t(`sync.states.${record.syncState}`)}

@@ -22,7 +22,7 @@ import { WorkoutHero } from '../../components/workouts/WorkoutHero';
 import { WorkoutMenu } from '../../components/workouts/WorkoutMenu';
 import { useFormat } from '../../context/FormatContext';
 import { useProfile } from '../../context/ProfileContext';
-import { joinDetails } from '../../helpers/workoutFormat.helper';
+import { joinDetails } from '../../helpers/joinDetails.helper';
 import { useToday } from '../../hooks/useClock';
 import { useStartWorkout } from '../../hooks/workouts/useStartWorkout';
 import { useWorkoutFormat } from '../../hooks/workouts/useWorkoutFormat';

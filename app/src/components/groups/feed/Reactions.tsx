@@ -5,17 +5,14 @@ import {
 } from '@sorrel/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { RADII } from '../../../constants/layout';
-import { useTheme } from '../../../context/ThemeContext';
 import { useSetReaction } from '../../../hooks/groups/useFeed';
 import { AppText } from '../../AppText';
 import { Chip } from '../../forms/Chip';
+import { OptionTile } from '../../forms/OptionTile';
 import { IconButton } from '../../IconButton';
 import { Row } from '../../layout/Stack';
 import { Sheet } from '../../overlays/Sheet';
 import { Picture } from '../../Picture';
-import { Touchable } from '../../Touchable';
 
 type RowProps = { item: FeedItem; onOpenPicker: () => void };
 type SheetProps = { item: FeedItem; onClose: () => void };
@@ -61,7 +58,6 @@ export function ReactionRow({ item, onOpenPicker }: RowProps): ReactNode {
 
 export function ReactionSheet({ item, onClose }: SheetProps): ReactNode {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const setReaction = useSetReaction(item.groupId);
 
   return (
@@ -72,43 +68,23 @@ export function ReactionSheet({ item, onClose }: SheetProps): ReactNode {
             reaction => reaction.type === type && reaction.hasReacted,
           );
           return (
-            <Touchable
+            <OptionTile
               key={type}
               role="checkbox"
-              aria-checked={hasReacted}
+              isSelected={hasReacted}
               onPress={() => {
                 setReaction(item, { type, hasReacted: !hasReacted });
                 onClose();
               }}
-              style={[
-                styles.option,
-                {
-                  backgroundColor: hasReacted
-                    ? colors.primaryContainer
-                    : colors.surface,
-                  borderColor: hasReacted ? colors.primary : colors.border,
-                },
-              ]}
             >
               <Picture name={type} size={38} />
               <AppText variant="caption" weight="semibold" align="center">
                 {t(`groups.reactions.${type}`)}
               </AppText>
-            </Touchable>
+            </OptionTile>
           );
         })}
       </Row>
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  option: {
-    flex: 1,
-    alignItems: 'center',
-    gap: 6,
-    paddingVertical: 12,
-    borderRadius: RADII.field,
-    borderWidth: 1,
-  },
-});
